@@ -11,6 +11,7 @@ function createNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: 'node',
+    setupFiles: ['<rootDir>/test/support/configure-environment.ts'],
     moduleNameMapper,
     modulePathIgnorePatterns: ['<rootDir>/.build/', '<rootDir>/.dev-data/'],
     transform: { '\\.m?[jt]sx?$': 'babel-jest' },

@@ -1,0 +1,2 @@
+import { onCall } from 'firebase-functions/https';
+export const ping = onCall(() => 1);
