@@ -5,9 +5,10 @@ import type { Tile } from '@domain/geo/tiles';
 import { MAX_TILE_ZOOM } from '../tile-schema';
 import { MONTEVIDEO_SOURCES } from './montevideo-sources';
 import type { TileSource } from './tile-source';
+import { TOWN_SOURCES } from './town-sources';
 import { WORLD_SOURCES } from './world-sources';
 
-const SOURCES = [...WORLD_SOURCES, ...MONTEVIDEO_SOURCES];
+const SOURCES = [...WORLD_SOURCES, ...TOWN_SOURCES, ...MONTEVIDEO_SOURCES];
 
 const getTileIndex = memoize((source: TileSource): ReturnType<typeof geojsonvt> =>
   geojsonvt(
