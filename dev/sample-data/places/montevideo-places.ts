@@ -730,4 +730,56 @@ export const MONTEVIDEO_PLACES: Omit<SamplePlace, 'city' | 'isNearCity' | 'count
     story:
       'Drinks come up from the cellar in a basket on a rope. The tables move each evening to whichever side the weathervane says is sheltered. Nobody up here can hear the bell, so just climb.',
   },
+  {
+    id: 'sample-greetingman',
+    ownerId: 'sample-walker',
+    title: 'The blue giant who bows',
+    category: 'story_spot',
+    lat: -34.8982,
+    lng: -56.1207,
+    area: 'Buceo',
+    tags: ['curious', 'sculpture'],
+    scenes: ['rockyShore', 'statue'],
+    story:
+      'A sky-blue man, six metres tall, bows politely to the traffic above Buceo beach. The Korean sculptor Yoo Young-ho chose Uruguay because it lies on the exact other side of the world from home. It is hard not to bow back.',
+  },
+  {
+    id: 'sample-vilamajo',
+    ownerId: 'sample-historian',
+    title: 'The architect’s own house',
+    category: 'story_spot',
+    lat: -34.915,
+    lng: -56.1633,
+    area: 'Parque Rodó',
+    tags: ['quiet', 'curious', 'museum'],
+    scenes: ['doorway', 'terrace'],
+    story:
+      'Julio Vilamajó, who later advised on the United Nations building, stacked his own home on this small corner plot in 1930. The garden climbs with it, terrace by terrace. Look up for the Medusa that guards the wall.',
+  },
+  {
+    id: 'sample-la-merceria',
+    ownerId: 'sample-local',
+    title: 'La Mercería',
+    category: 'cafe_bar',
+    lat: -34.8835,
+    lng: -56.1665,
+    area: 'La Comercial',
+    tags: ['cosy', 'quiet', 'tea'],
+    scenes: ['coffee', 'houses'],
+    story:
+      'The haberdashery closed but its two hundred little drawers stayed, and now they hold tea. Pick one by its old label. Mother-of-pearl buttons is a very good Earl Grey.',
+  },
+  {
+    id: 'sample-cabina',
+    ownerId: 'sample-historian',
+    title: 'A bed in the projection booth',
+    category: 'stay',
+    lat: -34.8775,
+    lng: -56.1855,
+    area: 'Reducto',
+    tags: ['curious', 'romantic'],
+    scenes: ['terrace', 'bedroom'],
+    story:
+      'The neighbourhood cinema is a furniture store now, but the booth upstairs has a bed and a door to the roof. Ask nicely and the owner will run a reel for you on the wall next door.',
+  },
 ];

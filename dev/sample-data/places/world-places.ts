@@ -929,4 +929,36 @@ export const WORLD_PLACES: SamplePlace[] = [
     story:
       'No road reaches the village, so you cross the dunes on a truck or on foot. Sea lions quarrel on the rocks below the lighthouse. At night, count the twelve seconds of darkness between its flashes.',
   },
+  {
+    id: 'sample-stockholm-skinnarviksberget',
+    ownerId: 'sample-traveller',
+    title: 'The bare rock of Skinnarviksberget',
+    category: 'nature',
+    lat: 59.3197,
+    lng: 18.0505,
+    city: 'Stockholm',
+    isNearCity: false,
+    area: 'Södermalm',
+    country: 'SE',
+    tags: ['romantic', 'sunset', 'picnic'],
+    scenes: ['rockyShore', 'cliffs'],
+    story:
+      'Behind a lane of old wooden cottages, a short scramble ends on smooth rock high above the water, opposite City Hall. In June the sunset takes most of the evening, so bring supper.',
+  },
+  {
+    id: 'sample-montreal-ruelle',
+    ownerId: 'sample-traveller',
+    title: 'The room at the top of the spiral',
+    category: 'stay',
+    lat: 45.5245,
+    lng: -73.5865,
+    city: 'Montréal',
+    isNearCity: false,
+    area: 'Le Plateau, Quebec',
+    country: 'CA',
+    tags: ['cosy', 'quiet', 'homestay'],
+    scenes: ['houses', 'bedroom'],
+    story:
+      'You arrive by the back lane and three turns of an iron staircase. Winter guests get a shovel with their key. Clear the steps before eight and warm bagels appear on the top one.',
+  },
 ];

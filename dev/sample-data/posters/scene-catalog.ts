@@ -1,4 +1,5 @@
-import { drawBar, drawBookshelves, drawCafeFront, drawCoffee, drawTerrace } from './scenes/cafe-scenes';
+import { drawBar, drawBookshelves } from './scenes/bar-scenes';
+import { drawCafeFront, drawCoffee, drawTerrace } from './scenes/cafe-scenes';
 import { drawArchway, drawDoorway, drawMarket } from './scenes/courtyard-scenes';
 import { drawFortress, drawMill, drawPitch, drawRuins, drawTemple } from './scenes/historic-scenes';
 import { drawFountain, drawMansion, drawObelisk, drawStatue, drawTower } from './scenes/landmark-scenes';

@@ -1,7 +1,7 @@
 import { times } from 'lodash-es';
 import { drawHills, drawSky, drawSkyline } from '../elements/landscape';
 import { drawDoor, drawPavement, drawPerson, drawWindow } from '../elements/objects';
-import { drawAnyTree, drawFlowerBush, drawForegroundLeaves } from '../elements/plants';
+import { drawAnyTree, drawFlowerBush, drawForegroundLeaves, drawPalm } from '../elements/plants';
 import { mixColors } from '../palettes';
 import type { SceneContext } from '../scene-context';
 import {
@@ -68,7 +68,7 @@ export function drawFountain(context: SceneContext): Shape {
     mixColors(colors.water, colors.stone, 0.4),
     2.4,
   );
-  return drawSquare(context, [
+  const fountain = [
     jets,
     mirrorShape(0, jets),
     drawPath('M-16 -18Q-4 -34 -7 -56L-3 -120H3L7 -56Q4 -34 16 -18Z', mixColors(colors.stone, colors.ink, 0.25)),
@@ -78,7 +78,8 @@ export function drawFountain(context: SceneContext): Shape {
     ),
     drawCircle(0, -120, 6, colors.stone),
     times(11, (index) => drawPath(`M${index * 16 - 80} -14l5 5l-5 5l-5-5Z`, colors.water)),
-  ]);
+  ];
+  return drawSquare(context, fountain, drawPalm);
 }
 
 export function drawMansion(context: SceneContext): Shape {
