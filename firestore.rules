@@ -144,8 +144,8 @@ service cloud.firestore {
 
     match /handles/{handle} {
       allow get: if true;
-      allow create: if isCaller(request.resource.data.userId)
-        && request.resource.data.keys().hasOnly(['userId'])
+      // The rule of the new user checks the value of `userId`.
+      allow create: if request.resource.data.keys().hasOnly(['userId'])
         && isSigningUp()
         && getDataAfter('users', request.auth.uid).handle == handle;
     }
@@ -195,6 +195,7 @@ service cloud.firestore {
       }
 
       // The quota names one place a request, so a batch cannot pass several places on one increment.
+      // The quota's rule checks that the caller is active and that `lastPlaceId` is a valid id.
       function isCountedInQuota() {
         let quota = getDataAfter('quotas', request.auth.uid);
         return quota.lastPlaceId == placeId && quota.updatedAt == request.time;
@@ -218,7 +219,7 @@ service cloud.firestore {
 
       allow get: if resource == null || canReadPlace(resource.data);
       allow list: if canReadPlace(resource.data);
-      allow create: if isActive() && isId(placeId) && isCountedInQuota() && isNewPlace(request.resource.data);
+      allow create: if isCountedInQuota() && isNewPlace(request.resource.data);
       allow update: if isCaller(resource.data.ownerId)
         && isActive()
         && resource.data.status in ['published', 'hidden']

@@ -41,6 +41,15 @@ test('sequential publications stop at the limit', async () => {
   expect(countBy(outcomes)).toEqual({ allowed: MAX_PLACES_PER_DAY, denied: 2 });
 });
 
+test('parallel publications stop at the limit', async () => {
+  const outcomes = [];
+  for (const round of range(MAX_PLACES_PER_DAY + 1)) {
+    outcomes.push(...(await Promise.all(range(2).map((index) => publishPlace(`place-${round}-${index}`)))));
+  }
+
+  expect(countBy(outcomes).allowed).toBe(MAX_PLACES_PER_DAY);
+});
+
 test('parallel publications cannot share the last slot', async () => {
   await database.resetDocuments({ [QUOTA_PATH]: createQuota('own', { placeCount: MAX_PLACES_PER_DAY - 1 }) });
 
