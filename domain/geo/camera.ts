@@ -38,7 +38,9 @@ export function fitCamera(bounds: Bounds, size: ViewportSize, maxZoom: number): 
   const northWest = projectPoint({ lat: bounds.north, lng: bounds.west });
   const width = getLongitudeSpan(bounds) / 360;
   const height = projectPoint({ lat: bounds.south, lng: bounds.west }).y - northWest.y;
-  const zoom = Math.log2(Math.min(size.width / width, size.height / height) / TILE_SIZE);
+  // A viewport that is not laid out yet has no positive size, which would make the zoom NaN.
+  const worldSize = Math.min(Math.max(1, size.width) / width, Math.max(1, size.height) / height);
+  const zoom = Math.log2(worldSize / TILE_SIZE);
   const center = unprojectPoint({ x: northWest.x + width / 2, y: northWest.y + height / 2 });
   return { ...center, zoom: Math.max(0, Math.min(zoom, maxZoom)) };
 }

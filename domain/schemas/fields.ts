@@ -31,7 +31,7 @@ interface FirestoreTimestamp {
 }
 
 function isFirestoreTimestamp(value: unknown): value is FirestoreTimestamp {
-  return typeof value === 'object' && value !== null && 'toMillis' in value;
+  return typeof value === 'object' && value !== null && 'toMillis' in value && typeof value.toMillis === 'function';
 }
 
 /** Epoch milliseconds, read from a Firestore timestamp or from a number stored on the device. */

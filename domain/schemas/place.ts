@@ -16,7 +16,7 @@ export type Mood = z.output<typeof moodSchema>;
 
 export const tagSchema = z
   .string()
-  .transform((text) => text.trim().replace(/^#+/, '').toLowerCase())
+  .transform((text) => text.replace(/^[#\s\p{Cf}]+/u, '').toLowerCase())
   .pipe(createLineSchema(TEXT_LIMITS.tag));
 
 export const tagsSchema = z

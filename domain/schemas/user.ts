@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { TEXT_LIMITS } from '../limits';
+import { normalizeIdentifier } from '../text/normalize';
 import { createLineSchema, createParagraphsSchema, timestampSchema } from './fields';
 
 const MAX_EMAIL_LENGTH = 254;
@@ -7,8 +8,7 @@ const EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
 export const emailSchema = z
   .string()
-  .trim()
-  .toLowerCase()
+  .overwrite(normalizeIdentifier)
   .max(MAX_EMAIL_LENGTH, EMAIL_MESSAGE)
   .pipe(z.email({ pattern: z.regexes.html5Email, error: EMAIL_MESSAGE }));
 
@@ -20,7 +20,7 @@ export const newPasswordSchema = z
 /** Accepts a handle as people type it: "@Ana_K " parses to "ana_k". */
 export const handleSchema = z
   .string()
-  .transform((text) => text.trim().replace(/^@/, '').toLowerCase())
+  .transform((text) => normalizeIdentifier(text).replace(/^@/, ''))
   .pipe(createLineSchema(TEXT_LIMITS.handle))
   .refine((handle) => /^[a-z0-9_]*$/.test(handle), 'Use only letters a–z, digits and underscores.');
 
