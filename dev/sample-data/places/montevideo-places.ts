@@ -1,6 +1,6 @@
 import type { SamplePlace } from './sample-place';
 
-/** Positions of real places are from OpenStreetMap (© OpenStreetMap contributors, ODbL). */
+/** Most positions of real places are from OpenStreetMap (© OpenStreetMap contributors, ODbL). */
 export const MONTEVIDEO_PLACES: Omit<SamplePlace, 'city' | 'isNearCity' | 'country'>[] = [
   {
     id: 'sample-punta-brava',
@@ -618,8 +618,8 @@ export const MONTEVIDEO_PLACES: Omit<SamplePlace, 'city' | 'isNearCity' | 'count
     ownerId: 'sample-walker',
     title: 'The boat that stays put',
     category: 'stay',
-    lat: -34.9078,
-    lng: -56.1308,
+    lat: -34.9103,
+    lng: -56.1312,
     area: 'Buceo',
     tags: ['adventurous', 'curious'],
     scenes: ['houseboat', 'pier'],
@@ -741,7 +741,7 @@ export const MONTEVIDEO_PLACES: Omit<SamplePlace, 'city' | 'isNearCity' | 'count
     tags: ['curious', 'sculpture'],
     scenes: ['rockyShore', 'statue'],
     story:
-      'A sky-blue man, six metres tall, bows politely to the traffic above Buceo beach. The Korean sculptor Yoo Young-ho chose Uruguay because it lies on the exact other side of the world from home. It is hard not to bow back.',
+      'A sky-blue man, six metres tall, bows politely to the traffic above Buceo beach. The Korean sculptor Yoo Young-ho chose Uruguay because it lies on the opposite side of the world from home. It is hard not to bow back.',
   },
   {
     id: 'sample-vilamajo',
