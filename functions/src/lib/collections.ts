@@ -23,6 +23,10 @@ export function getCollection({ firestore }: Context, name: CollectionName): Col
   return firestore.collection(ALL_COLLECTIONS[name]);
 }
 
+export function getPath(name: CollectionName, id: string): string {
+  return `${ALL_COLLECTIONS[name]}/${id}`;
+}
+
 export function getReference(context: Context, name: CollectionName, id: string): DocumentReference {
   return getCollection(context, name).doc(id);
 }

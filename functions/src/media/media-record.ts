@@ -1,4 +1,4 @@
-import { difference, minBy } from 'lodash-es';
+import { difference } from 'lodash-es';
 import type { Context } from '../context';
 import { computeHash } from '../lib/hash';
 
@@ -25,11 +25,11 @@ export interface MediaState {
   isValid: boolean;
 }
 
-/** A photo or user document in which a client stored `urls`. */
-export interface MediaUsage {
-  ownerId: string;
-  urls: string[];
-  writtenAt: number;
+interface UrlClaim {
+  url: string;
+  record: MediaRecord | null;
+  /** Decides the owner when there is no `record`, so that ownership does not depend on the order of triggers. */
+  firstUserId: string | undefined;
 }
 
 export function getMediaRecordId(url: string): string {
@@ -45,17 +45,11 @@ export function createMediaRecord(url: string, ownerId: string | null, subjectPa
   };
 }
 
-/**
- * Returns the record of `url` with `subject` added, or null when `subject` may not use the URL. Without a stored
- * `record`, the earliest of `usages` decides the owner, so that ownership does not depend on the order of triggers.
- */
-export function claimUrl(
-  { mediaStore }: Context,
-  subject: MediaSubject,
-  { url, record, usages }: { url: string; record: MediaRecord | null; usages: MediaUsage[] },
-): MediaRecord | null {
+/** Returns the record of the URL with `subject` added, or null when `subject` may not use the URL. */
+export function claimUrl({ mediaStore }: Context, subject: MediaSubject, claim: UrlClaim): MediaRecord | null {
+  const { url, record, firstUserId = subject.ownerId } = claim;
   if (!mediaStore?.containsUrl(url)) return null;
-  const { ownerId } = record ?? minBy(usages, 'writtenAt') ?? subject;
+  const ownerId = record ? record.ownerId : firstUserId;
   if (ownerId !== subject.ownerId) return null;
   return createMediaRecord(url, ownerId, [...(record?.subjectPaths ?? []), subject.path]);
 }

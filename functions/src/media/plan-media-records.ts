@@ -1,9 +1,10 @@
-import { photoSchema } from '@domain/schemas/place';
 import { type DocumentSnapshot, Filter } from 'firebase-admin/firestore';
 import { difference, without } from 'lodash-es';
 import type { Context } from '../context';
 import { getCollection, getServerData, readDocumentsById } from '../lib/collections';
+import { createStoredDocument } from '../lib/stored-document';
 import type { WritePlan } from '../lib/write-plan';
+import { findFirstUsers } from './first-users';
 import {
   claimUrl,
   createMediaRecord,
@@ -11,24 +12,15 @@ import {
   type MediaRecord,
   type MediaState,
   type MediaSubject,
-  type MediaUsage,
 } from './media-record';
-import { listImageUrls } from './media-subjects';
 
-async function readUsages(context: Context, urls: string[]): Promise<MediaUsage[]> {
+async function readFirstUsers(context: Context, urls: string[]): Promise<Map<string, string>> {
   const photoFilter = Filter.or(Filter.where('url', 'in', urls), Filter.where('thumbnailUrl', 'in', urls));
   const [photos, users] = await Promise.all([
     getCollection(context, 'photos').where(photoFilter).get(),
     getCollection(context, 'users').where('avatarUrl', 'in', urls).get(),
   ]);
-  const photoUsages = photos.docs.map((document) => {
-    const photo = photoSchema.parse({ ...document.data(), id: document.id });
-    return { ownerId: photo.ownerId, urls: listImageUrls(photo), writtenAt: document.updateTime.toMillis() };
-  });
-  const avatarUsages = users.docs.map((user) => {
-    return { ownerId: user.id, urls: [user.get('avatarUrl')], writtenAt: user.updateTime.toMillis() };
-  });
-  return [...photoUsages, ...avatarUsages];
+  return findFirstUsers(photos.docs.map(createStoredDocument), users.docs.map(createStoredDocument));
 }
 
 function readRecords(context: Context, urls: string[]): Promise<DocumentSnapshot[]> {
@@ -55,14 +47,14 @@ export async function planMediaReleases(
 /** Records the URLs that `subject` may use. Returns false when any of its URLs is refused. */
 export async function planMediaClaims(context: Context, plan: WritePlan, subject: MediaSubject): Promise<boolean> {
   if (subject.urls.length === 0) return true;
-  const [snapshots, allUsages] = await Promise.all([
+  const [snapshots, firstUsers] = await Promise.all([
     readRecords(context, subject.urls),
-    readUsages(context, subject.urls),
+    readFirstUsers(context, subject.urls),
   ]);
   let areAllAccepted = true;
   for (const [index, url] of subject.urls.entries()) {
-    const usages = allUsages.filter((usage) => usage.urls.includes(url));
-    const record = claimUrl(context, subject, { url, record: getServerData(snapshots[index]), usages });
+    const firstUserId = firstUsers.get(url);
+    const record = claimUrl(context, subject, { url, record: getServerData(snapshots[index]), firstUserId });
     if (record) plan.replaceDocument(snapshots[index], record);
     else areAllAccepted = false;
   }

@@ -41,6 +41,10 @@ export function computeEditHash(place: Place): string {
   return computeHash([ownerFields, place.status === 'deleted']);
 }
 
+export function getLiveTitle(place: Place): string | null {
+  return place.status === 'deleted' ? null : place.title;
+}
+
 function createMarker(digest: PlaceDigest, previous: PlaceMarker | null): PlaceMarker {
   const hasChanged = (field: keyof PlaceDigest): boolean => !isEqual(digest[field], previous?.[field] ?? null);
   // Cells are built from place documents, so they can hold an edit that was reverted before its trigger ran.
@@ -70,7 +74,7 @@ export function derivePlaceMarker(
     ownerId: place.ownerId,
     publishedAt: place.createdAt,
     pin: isPublished ? createPin(place) : null,
-    title: place.status === 'deleted' ? null : place.title,
+    title: getLiveTitle(place),
     counted: isPublished && owner ? { placeCount: 1, receivedSaveCount: place.saveCount } : UNCOUNTED,
     editHash,
     savedCopyHash: computeHash([editHash, place.status, place.visitSummary?.verdict, place.visitSummary?.month]),

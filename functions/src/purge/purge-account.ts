@@ -20,7 +20,7 @@ const MAX_ID_CHARACTER = '\uf8ff';
 /** Closes the user's reports while they still exist, as nothing else records which cases quote them. */
 function withdrawReports(context: Context, userId: string): Promise<void> {
   return forEachDocument(queryOwnedDocuments(context, 'reports', userId), async (report) => {
-    await report.ref.update({ status: 'dismissed' });
+    if (report.get('status') === 'open') await report.ref.update({ status: 'dismissed' });
     await syncTarget(context, targetSchema.parse(report.data()));
   });
 }

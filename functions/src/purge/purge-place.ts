@@ -1,8 +1,9 @@
 import type { Target } from '@domain/schemas/moderation';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { Context } from '../context';
-import { getCollection, getReference } from '../lib/collections';
+import { getCollection, getReference, readDocuments } from '../lib/collections';
 import { deleteDocuments, forEachDocument } from '../lib/paging';
+import { reconcileDocuments } from '../lib/reconcile';
 import { getTargetKey, queryByTarget } from '../moderation/target';
 import { PLACE_TOMBSTONE } from '../places/place-state';
 import { syncPlace } from '../places/sync-place';
@@ -10,14 +11,17 @@ import { getActivityEntryPath } from '../social/activity';
 
 async function deleteModerationData(context: Context, target: Target): Promise<void> {
   await deleteDocuments(queryByTarget(context, 'reports', target));
-  await getReference(context, 'moderationCases', getTargetKey(target)).delete();
-  await getReference(context, 'moderationDecisions', getTargetKey(target)).delete();
+  await reconcileDocuments(context, async (plan) => {
+    const targetKey = getTargetKey(target);
+    const snapshots = await readDocuments(context, ['moderationCases', targetKey], ['moderationDecisions', targetKey]);
+    for (const snapshot of snapshots) plan.replaceDocument(snapshot, null);
+  });
 }
 
 /** Removes a place and all that refers to it. The tombstone is written last, so an interrupted purge runs again. */
 export async function purgePlace(context: Context, place: QueryDocumentSnapshot): Promise<void> {
   const { firestore } = context;
-  await place.ref.update({ status: 'deleted' });
+  if (place.get('status') !== 'deleted') await place.ref.update({ status: 'deleted' });
   await syncPlace(context, place.id);
 
   await deleteModerationData(context, { targetType: 'place', targetId: place.id });

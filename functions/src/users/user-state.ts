@@ -33,14 +33,14 @@ export function deriveUser(user: User, media: MediaState, decision: ModerationDe
     ...user,
     avatarUrl: media.isValid ? user.avatarUrl : null,
     isPublic: !user.banned && user.deletionRequestedAt === null && !decision?.isHiddenByModerator,
-    reputation: computeReputation(user),
   };
 }
 
 /** Lists the fields of a user document that the server fills in or corrects. */
 export function getUserServerFields(user: User): DocumentData {
   return {
-    ...pick(user, 'avatarUrl', 'role', 'banned', 'isPublic', 'reputation', ...USER_COUNT_FIELDS),
+    ...pick(user, 'avatarUrl', 'role', 'banned', 'isPublic', ...USER_COUNT_FIELDS),
+    reputation: computeReputation(user),
     ...(user.deletionRequestedAt === null && { deletionRequestedAt: null }),
     searchTerms: buildSearchTerms(listUserSearchTexts(user)),
   };
