@@ -29,6 +29,9 @@ export const MAX_PLACES_PER_DAY = 20;
 export const MAX_WALK_STOPS = 25;
 export const MAX_OFFLINE_AREA_PLACES = 2000;
 
+/** Decoding takes 4 bytes a pixel, so a larger image risks the app being killed for memory. */
+export const MAX_PHOTO_MEGAPIXELS = 65;
+
 /** The Web Mercator projection, and so the map, ends at this latitude. */
 export const MAX_LATITUDE = 85;
 

@@ -1,6 +1,7 @@
 import { mapValues } from 'lodash-es';
-import { encodeGeohash } from './geo/point';
-import { getQuadkey } from './geo/tiles';
+import { getCameraBounds } from './geo/camera';
+import { encodeGeohash, type LatLng } from './geo/point';
+import { getQuadkey, listQuadkeys } from './geo/tiles';
 import { LEAF_BUCKET_LEVEL } from './map/cells';
 import { listPlaceSearchTexts, type Place } from './schemas/place';
 import { buildSearchTerms, type SearchTerms } from './search/terms';
@@ -30,4 +31,13 @@ export function derivePlaceIndexFields(
     tileKeys: mapValues(TILE_KEY_LEVELS, (level) => getQuadkey(place, level)),
     searchTerms: buildSearchTerms(listPlaceSearchTexts(place)),
   };
+}
+
+/** A square just under one tile wide touches at most four tiles. */
+const SQUARE_SIZE = { width: 255, height: 255 };
+
+/** Lists the tiles of size `name` nearest to `center`. */
+export function listTilesAround(center: LatLng, name: TileKeyName): string[] {
+  const level = TILE_KEY_LEVELS[name];
+  return listQuadkeys(getCameraBounds({ ...center, zoom: level }, SQUARE_SIZE), level);
 }

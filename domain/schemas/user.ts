@@ -22,7 +22,9 @@ export const handleSchema = z
   .string()
   .transform((text) => normalizeIdentifier(text).replace(/^@/, ''))
   .pipe(createLineSchema(TEXT_LIMITS.handle))
-  .refine((handle) => /^[a-z0-9_]*$/.test(handle), 'Use only letters a–z, digits and underscores.');
+  .refine((handle) => /^[a-z0-9_]*$/.test(handle), 'Use only letters a–z, digits and underscores.')
+  // Firestore reserves document ids of this form.
+  .refine((handle) => !/^__.*__$/.test(handle), 'A handle can’t both start and end with two underscores.');
 
 export const displayNameSchema = createLineSchema(TEXT_LIMITS.displayName);
 

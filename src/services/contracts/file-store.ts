@@ -8,8 +8,6 @@ export interface FileStore {
   saveText(path: string, text: string): Promise<void>;
   /** Returns a URI for display or upload that is valid until the app exits, or null when `path` does not exist. */
   getUri(path: string): Promise<string | null>;
-  /** Lists the paths of the files directly inside `directory`. */
-  listFiles(directory: string): Promise<string[]>;
   /** Returns the total bytes under `directory`. */
   getDirectorySize(directory: string): Promise<number>;
   /** Resolves when `path` is already absent. */

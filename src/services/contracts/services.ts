@@ -1,3 +1,4 @@
+import type { Camera } from '@domain/geo/camera';
 import type { MediaStore } from '@domain/media-store';
 import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
@@ -21,6 +22,9 @@ export interface AppSettings {
   /** Prefix of shared links, without a trailing slash: a place is `${linkOrigin}/place/${id}`. */
   linkOrigin: string;
   contactEmail: string;
+  appVersion: string;
+  /** Where the map opens when the user shares no position and picks no city. */
+  defaultCamera: Camera;
 }
 
 /** Everything that differs between the release entry and the dev entry. */

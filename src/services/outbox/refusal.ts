@@ -1,0 +1,21 @@
+import { fetchPlace } from '../api/places';
+import { fetchUser } from '../api/users';
+import type { FirebaseClients } from '../contracts/services';
+import type { FailureCode } from '../failure';
+import type { Operation } from './operation';
+
+/** The rules give no reason for a refusal, so this reads the documents that decide it. */
+export async function findRefusalCause(
+  firebase: FirebaseClients,
+  userId: string,
+  operation: Operation,
+): Promise<FailureCode> {
+  if ((await fetchUser(firebase, userId))?.banned) return 'banned';
+  if (operation.kind === 'follows') return 'user_unavailable';
+  if ((operation.kind === 'savedPlaces' || operation.kind === 'visits') && operation.record) {
+    const place = await fetchPlace(firebase, operation.record.placeId);
+    if (place?.status !== 'published') return 'place_unavailable';
+    if (operation.kind === 'savedPlaces') return 'collection_missing';
+  }
+  return 'permission_denied';
+}

@@ -1,0 +1,115 @@
+import { type Failure, toFailure } from '@/services/failure';
+import { areOrderDependent, type Operation } from '@/services/outbox/operation';
+import type { SendOperation } from '@/services/outbox/send-operation';
+import { findLast, min, sortBy } from 'lodash-es';
+import { getBackoffDelayMs } from '../core/backoff';
+import { selectIsOnline, watchReconnects } from '../core/connectivity';
+import { createMemoizedList, createTableStore, type ReadableTable } from '../core/table-store';
+import { type OutboxEntry, outboxEntrySchema, type OutboxEvent } from './outbox-entry';
+import { addScopeCleanup, type ScopeContext } from './scope-context';
+
+/** The account's unsent changes, oldest first. */
+export interface Outbox extends Pick<ReadableTable<OutboxEntry>, 'list' | 'subscribe'> {
+  /** Stores `operation` before it returns. */
+  enqueue(operation: Operation, subject: string): void;
+  /** Removes `entry`. A write already handed to Firestore can still land; later entries wait for it. */
+  cancel(entry: OutboxEntry): void;
+  /** Sends `entry` without waiting for its `retryAt`. */
+  retry(entry: OutboxEntry): void;
+  addListener(listener: (event: OutboxEvent) => void): () => void;
+}
+
+export function createOutbox(context: ScopeContext, sendOperation: SendOperation): Outbox {
+  const table = createTableStore(context.storage, 'outbox', outboxEntrySchema);
+  const { list, subscribe, invalidate } = createMemoizedList(() => sortBy(table.list(), 'sequence'));
+  const attempts = new Map<number, { operation: Operation; controller: AbortController }>();
+  const listeners = new Set<(event: OutboxEvent) => void>();
+  let lastSequence = list().at(-1)?.sequence ?? 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const saveEntry = (entry: OutboxEntry): void => table.set(String(entry.sequence), entry);
+  const removeEntry = (entry: OutboxEntry): void => table.remove(String(entry.sequence));
+  const emitEvent = (event: OutboxEvent): void => listeners.forEach((listener) => listener(event));
+
+  function scheduleSending(delayMs: number): void {
+    clearTimeout(timer);
+    if (!context.signal.aborted) timer = setTimeout(sendDueEntries, delayMs);
+  }
+
+  function sendDueEntries(): void {
+    if (!selectIsOnline(context.connectivity.getState())) return;
+    const earlierOperations = [...attempts.values()].map((attempt) => attempt.operation);
+    const retryTimes: number[] = [];
+    for (const entry of list().filter(({ sequence }) => !attempts.has(sequence))) {
+      if (entry.retryAt > Date.now()) retryTimes.push(entry.retryAt);
+      else if (!earlierOperations.some((earlier) => areOrderDependent(earlier, entry.operation))) void sendEntry(entry);
+      earlierOperations.push(entry.operation);
+    }
+    const nextRetryAt = min(retryTimes);
+    if (nextRetryAt) scheduleSending(nextRetryAt - Date.now());
+  }
+
+  async function sendEntry(entry: OutboxEntry): Promise<void> {
+    const controller = new AbortController();
+    attempts.set(entry.sequence, { operation: entry.operation, controller });
+    const failure = await sendOperation(entry.operation, controller.signal).then(() => null, toFailure);
+    attempts.delete(entry.sequence);
+    if (controller.signal.aborted) scheduleSending(0);
+    else settleEntry(entry, failure);
+  }
+
+  function settleEntry(entry: OutboxEntry, failure: Failure | null): void {
+    if (failure?.isTransient) {
+      const failureCount = entry.failureCount + 1;
+      const retryAt = failure.retryAt ?? Date.now() + getBackoffDelayMs(failureCount);
+      saveEntry({ ...entry, failureCode: failure.code, failureCount, retryAt });
+      emitEvent({ type: 'postponed', entry, failure });
+    } else {
+      emitEvent(failure ? { type: 'refused', entry, failure } : { type: 'sent', entry });
+      removeEntry(entry);
+    }
+  }
+
+  function enqueue(operation: Operation, subject: string): void {
+    const previous = findLast(list(), (entry) => areOrderDependent(entry.operation, operation));
+    const canMerge = previous?.operation.kind === operation.kind && !attempts.has(previous.sequence);
+    const sequence = canMerge ? previous.sequence : ++lastSequence;
+    saveEntry({ sequence, operation, subject, failureCode: null, failureCount: 0, retryAt: 0 });
+  }
+
+  function retry({ sequence }: OutboxEntry): void {
+    const entry = table.get(String(sequence));
+    if (entry?.failureCode) saveEntry({ ...entry, failureCode: null, retryAt: 0 });
+  }
+
+  function skipBackoff(): void {
+    list()
+      .filter((entry) => entry.failureCode !== 'daily_limit')
+      .forEach(retry);
+    scheduleSending(0);
+  }
+
+  table.subscribe(invalidate);
+  table.subscribe(() => scheduleSending(0));
+  addScopeCleanup(context, watchReconnects(context.connectivity, skipBackoff));
+  addScopeCleanup(context, () => {
+    clearTimeout(timer);
+    attempts.forEach((attempt) => attempt.controller.abort());
+  });
+  skipBackoff();
+
+  return {
+    list,
+    subscribe,
+    enqueue,
+    retry,
+    cancel(entry) {
+      attempts.get(entry.sequence)?.controller.abort();
+      removeEntry(entry);
+    },
+    addListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
