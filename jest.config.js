@@ -23,6 +23,7 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createNodeProject('unit', ['<rootDir>/{domain,src,dev,scripts,bench,functions/src}/**/*.test.ts']),
+    createNodeProject('integration', ['<rootDir>/test/integration/**/*.test.ts']),
     createNodeProject('rules', ['<rootDir>/test/rules/**/*.test.ts']),
     createNodeProject('functions', ['<rootDir>/test/functions/**/*.test.ts']),
   ],

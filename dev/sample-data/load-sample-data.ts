@@ -1,12 +1,13 @@
 import { getAuth } from 'firebase-admin/auth';
+import { createContext } from '../../functions/src/context';
+import { rebuildDerivedData } from '../../functions/src/rebuild/rebuild-derived-data';
+import { createHttpMediaStore } from '../media/http-media-store';
+import { runWithoutTriggers } from '../tooling/background-triggers';
 import { getEmulatorApp } from './emulator-app';
-import { getLoadStatusReference } from './load-status';
 import { createSampleDocuments } from './sample-documents';
 import { writePlaceImages } from './sample-photos';
 import { SAMPLE_PLACES } from './sample-places';
 import { TEST_LOGINS } from './test-logins';
-
-export { waitForSampleData } from './wait-for-sample-data';
 
 export interface SampleDataOptions {
   mediaDirectory: string;
@@ -22,15 +23,21 @@ async function createTestLogins(): Promise<void> {
   );
 }
 
-/** Writes the sample logins, pictures and source documents to the emulators, unless they were loaded before. */
+/** Writes the sample logins, pictures, documents and derived data to the emulators, unless they were loaded before. */
 export async function loadSampleData({ mediaDirectory, devServerOrigin }: SampleDataOptions): Promise<void> {
-  const statusReference = getLoadStatusReference();
+  const context = createContext(getEmulatorApp(), createHttpMediaStore(devServerOrigin));
+  const { firestore } = context;
+  // The sample documents cannot show that they were loaded, because a developer may delete any of them.
+  const statusReference = firestore.doc('sampleData/status');
   if ((await statusReference.get()).exists) return;
 
+  console.log('Loading the sample data…');
   await Promise.all([createTestLogins(), ...SAMPLE_PLACES.map((place) => writePlaceImages(place, mediaDirectory))]);
-
-  const { firestore } = statusReference;
-  const batch = firestore.batch().set(statusReference, { isDerived: false });
-  for (const { path, data } of createSampleDocuments(devServerOrigin)) batch.set(firestore.doc(path), data);
-  await batch.commit();
+  await runWithoutTriggers(async () => {
+    const batch = firestore.batch();
+    for (const { path, data } of createSampleDocuments(devServerOrigin)) batch.set(firestore.doc(path), data);
+    await batch.commit();
+    await rebuildDerivedData(context);
+    await statusReference.set({ isLoaded: true });
+  });
 }

@@ -56,6 +56,7 @@ export async function startEmulators(options: EmulatorOptions, addCleanup: AddCl
   assertEmulatorsInstalled();
   const config = createConfig(options);
   await assertPortsFree(config.ports);
+  console.log('Starting the Firebase emulators…');
   const directory = path.join(BUILD_DIRECTORY, `emulators-${options.portOffset}`);
   await prepareProject(directory, config.json, addCleanup);
 

@@ -3,6 +3,8 @@ import { getPorts, PROJECT_ID } from '../ports';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, '.build');
+export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
+export const DEV_DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.dev-data');
 export const LOOPBACK_HOST = '127.0.0.1';
 export const TEST_PORT_OFFSET = 100;
 

@@ -1,0 +1,18 @@
+import type { Services } from '@/services/contracts/services';
+import { browserLocalPersistence } from 'firebase/auth';
+import { createBrowserMapView } from '../map/browser-map-view';
+import { createHttpMediaStore } from '../media/http-media-store';
+import { createCommonServices, locateDevMachine } from './common-services';
+import { indexedDbFileStore } from './indexed-db-file-store';
+
+export function createDevServices(): Services {
+  const machine = locateDevMachine(location.host);
+  // The functions accept media URLs under this origin only.
+  const devServerOrigin = `http://localhost:${machine.ports.devServer}`;
+  return {
+    ...createCommonServices(machine, browserLocalPersistence),
+    MapView: createBrowserMapView(devServerOrigin),
+    mediaStore: createHttpMediaStore(devServerOrigin),
+    fileStore: indexedDbFileStore,
+  };
+}

@@ -1,0 +1,4 @@
+import { startApp } from '@/start-app';
+import { createReleaseServices } from './release/services';
+
+startApp(createReleaseServices());

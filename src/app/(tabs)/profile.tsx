@@ -1,0 +1,1 @@
+export { OwnProfileScreen as default } from '@/components/people/own-profile-screen';

@@ -1,0 +1,51 @@
+import { useAccountAction } from '@/hooks/use-account-action';
+import type { MapViewport } from '@/hooks/use-map-viewport';
+import { useScope } from '@/hooks/use-scope';
+import { getKeepOfflinePath } from '@/lib/navigation';
+import { showFailure, showInfo } from '@/lib/toast';
+import { pickRandomPin } from '@/store/actions/surprise';
+import { containsPoint } from '@domain/geo/bounds';
+import { ZOOM_LEVELS } from '@domain/geo/camera';
+import { pickLatLng } from '@domain/geo/point';
+import type { MapItem } from '@domain/map/map-items';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { YStack } from 'tamagui';
+import { IconButton } from '../ui/icon-button';
+import { LayerButton } from './layer-button';
+
+export function MapSideButtons({ viewport, items }: { viewport: MapViewport; items: MapItem[] }): ReactNode {
+  const scope = useScope();
+  const runAccountAction = useAccountAction();
+  const surprise = useMutation({
+    mutationFn: () =>
+      pickRandomPin(
+        scope,
+        items.filter((item) => containsPoint(viewport.bounds, item)),
+      ),
+    onSuccess(pin) {
+      if (!pin) return showInfo('There is nothing else to show yet.');
+      const requestedCamera = { ...pickLatLng(pin), zoom: ZOOM_LEVELS.district };
+      scope.mapSelection.setState({ placeId: pin.id, list: null, requestedCamera });
+    },
+    onError: showFailure,
+  });
+  return (
+    <YStack gap="$sm">
+      <LayerButton />
+      <IconButton
+        isFloating
+        icon="dices"
+        label="Surprise me"
+        disabled={surprise.isPending}
+        onPress={() => surprise.mutate()}
+      />
+      <IconButton
+        isFloating
+        icon="download"
+        label="Keep this area offline"
+        onPress={() => runAccountAction({ kind: 'navigate', path: getKeepOfflinePath(viewport.camera) })}
+      />
+    </YStack>
+  );
+}

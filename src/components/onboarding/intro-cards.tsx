@@ -1,0 +1,79 @@
+import { SIZE, SPACE } from '@/tamagui.config';
+import { type ReactNode, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { View, XStack, YStack } from 'tamagui';
+import { Button } from '../ui/button';
+import { Intro } from '../ui/intro';
+import { Screen } from '../ui/screen';
+import { BottomBar } from '../ui/scroll-content';
+import { LaneIllustration, OfflineIllustration, SharingIllustration } from './illustrations';
+
+const CARDS = [
+  {
+    Illustration: LaneIllustration,
+    title: 'The places a local would show you',
+    message: 'Quiet coves, bars with no sign and corners with a story, added by people who live there.',
+  },
+  {
+    Illustration: OfflineIllustration,
+    title: 'Yours, even with no signal',
+    message: 'Save places or a whole town, plan a walk, and leave roaming off.',
+  },
+  {
+    Illustration: SharingIllustration,
+    title: 'Show us your own backlane',
+    message: 'Add a photo and a few lines, follow people with your taste, and become the local they trust.',
+  },
+];
+
+const ILLUSTRATION_HEIGHT_FRACTION = 0.44;
+
+export function IntroCards({ onDone }: { onDone(): void }): ReactNode {
+  const window = useWindowDimensions();
+  const width = Math.min(window.width, SIZE.content);
+  const isAnimated = !useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const [currentIndex, setCurrentIndex] = useState(0);
+  const isLast = currentIndex === CARDS.length - 1;
+  const showNextCard = (): void => scrollRef.current?.scrollTo({ x: (currentIndex + 1) * width, animated: isAnimated });
+
+  return (
+    <Screen isTab title="Backlane" actions={<Button isCompact variant="plain" label="Skip" onPress={onDone} />}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        pagingEnabled
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))}
+      >
+        {CARDS.map(({ Illustration, ...intro }) => (
+          <ScrollView key={intro.title} tabIndex={0} style={{ width }}>
+            <YStack px="$lg" gap="$xl">
+              <View aria-hidden height={window.height * ILLUSTRATION_HEIGHT_FRACTION} rounded="$xl" overflow="hidden">
+                <Illustration />
+              </View>
+              <Intro {...intro} />
+            </YStack>
+          </ScrollView>
+        ))}
+      </ScrollView>
+      <BottomBar gap="$lg">
+        <XStack role="img" aria-label={`Card ${currentIndex + 1} of ${CARDS.length}`} justify="center" gap="$sm">
+          {CARDS.map(({ title }, index) => (
+            <View
+              key={title}
+              height={SPACE.sm}
+              width={index === currentIndex ? SPACE.xl : SPACE.sm}
+              rounded="$pill"
+              bg={index === currentIndex ? '$accent' : '$borderStrong'}
+            />
+          ))}
+        </XStack>
+        <Button label={isLast ? 'Get started' : 'Next'} onPress={isLast ? onDone : showNextCard} />
+      </BottomBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { AVATAR_SIZE } from '@/tamagui.config';
+import type { UserSummary } from '@domain/schemas/user';
+import { truncateCodePoints } from '@domain/text/normalize';
+import type { ReactNode } from 'react';
+import { View } from 'tamagui';
+import { ImageLayer } from '../ui/image-layer';
+import { Text } from '../ui/text';
+
+interface AvatarProps {
+  user: Pick<UserSummary, 'displayName' | 'avatarUrl'>;
+  size?: keyof typeof AVATAR_SIZE;
+}
+
+export function Avatar({ user, size = 'md' }: AvatarProps): ReactNode {
+  return (
+    <View
+      aria-hidden
+      width={AVATAR_SIZE[size]}
+      height={AVATAR_SIZE[size]}
+      rounded="$pill"
+      bg="$accentSoft"
+      items="center"
+      justify="center"
+      overflow="hidden"
+    >
+      <Text variant={size === 'lg' ? 'display' : 'cardTitle'} color="$accent" maxFontSizeMultiplier={1}>
+        {truncateCodePoints(user.displayName, 1).toUpperCase()}
+      </Text>
+      {user.avatarUrl && <ImageLayer source={user.avatarUrl} />}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Freshness } from '@/hooks/use-cached-document';
+import { useUser } from '@/hooks/use-user';
+import { formatNumber, joinDetails } from '@/lib/format';
+import { openProfile } from '@/lib/navigation';
+import type { UserSummary } from '@domain/schemas/user';
+import type { ReactNode } from 'react';
+import { YStack } from 'tamagui';
+import { Card } from '../ui/card';
+import { Pressable } from '../ui/pressable';
+import { SkeletonBlock } from '../ui/skeleton';
+import { Text } from '../ui/text';
+import { Avatar } from './avatar';
+import { FollowButton } from './follow-button';
+
+/** The avatar and name of `user` over one line of `caption`. It opens their profile. */
+export function PersonLink({ user, caption }: { user: UserSummary; caption: string }): ReactNode {
+  return (
+    <Pressable
+      grow={1}
+      shrink={1}
+      flexDirection="row"
+      items="center"
+      gap="$md"
+      p="$md"
+      onPress={() => openProfile(user.handle)}
+    >
+      <Avatar user={user} />
+      <YStack flex={1}>
+        <Text variant="cardTitle" numberOfLines={1}>
+          {user.displayName}
+        </Text>
+        <Text variant="caption">{caption}</Text>
+      </YStack>
+    </Pressable>
+  );
+}
+
+export function PersonRow({ user }: { user: UserSummary & { id: string; reputation?: number } }): ReactNode {
+  const reputation = user.reputation !== undefined && `${formatNumber(user.reputation)} reputation`;
+  return (
+    <Card flexDirection="row" items="center" pr="$md">
+      <PersonLink user={user} caption={joinDetails([`@${user.handle}`, reputation])} />
+      <FollowButton user={user} />
+    </Card>
+  );
+}
+
+interface PersonRowByIdProps {
+  userId: string;
+  freshness?: Freshness;
+  /** Shown while the profile is loading or cannot be read. */
+  fallback?: ReactNode;
+}
+
+export function PersonRowById({ userId, freshness, fallback = null }: PersonRowByIdProps): ReactNode {
+  const { value: user, error } = useUser(userId, freshness);
+  if (user) return <PersonRow user={user} />;
+  const isLoading = user === undefined && !error;
+  return fallback ?? (isLoading && <SkeletonBlock height="$settingRow" rounded="$lg" />);
+}

@@ -1,0 +1,33 @@
+import { CATEGORY_LABELS } from '@/lib/labels';
+import type { Category } from '@domain/schemas/place';
+import type { ReactNode } from 'react';
+import { XStack } from 'tamagui';
+import { Icon } from '../ui/icon';
+import type { IconName } from '../ui/icons';
+import { Text } from '../ui/text';
+
+export const CATEGORY_ICONS: Record<Category, IconName> = {
+  nature: 'trees',
+  cafe_bar: 'coffee',
+  stay: 'bed',
+  story_spot: 'book-open',
+  corner: 'door-open',
+};
+
+export function CategoryLabel({ category, details }: { category: Category; details?: string | null }): ReactNode {
+  return (
+    <XStack items="center" columnGap="$sm" flexWrap="wrap">
+      <XStack items="center" gap="$xs">
+        <Icon name={CATEGORY_ICONS[category]} size="xs" color={category} />
+        <Text variant="caption" fontWeight="600" color={`$${category}`}>
+          {CATEGORY_LABELS[category]}
+        </Text>
+      </XStack>
+      {details ? (
+        <Text variant="caption" maxW="100%">
+          {details}
+        </Text>
+      ) : null}
+    </XStack>
+  );
+}

@@ -1,0 +1,71 @@
+import { useDistanceLabel } from '@/hooks/use-distance';
+import { useOwnRecord } from '@/hooks/use-records';
+import { useScope } from '@/hooks/use-scope';
+import { formatCount, formatTown, joinDetails } from '@/lib/format';
+import { FOLLOWED_LABEL } from '@/lib/labels';
+import { openPlace } from '@/lib/navigation';
+import { showFailure } from '@/lib/toast';
+import { openDirections } from '@/services/device/hand-off';
+import { SIZE, SPACE } from '@/tamagui.config';
+import type { Place } from '@domain/schemas/place';
+import type { ReactNode } from 'react';
+import { View, YStack } from 'tamagui';
+import { Card } from '../ui/card';
+import { IconButton } from '../ui/icon-button';
+import { Pressable } from '../ui/pressable';
+import { Text } from '../ui/text';
+import { CategoryLabel } from './category-label';
+import { PhotoBadge } from './photo-badge';
+import { PlacePhoto } from './place-photo';
+import { SaveButton } from './save-button';
+
+interface PlaceCardProps {
+  place: Place;
+  storyLineCount: number;
+  /** Names the contributor above the photo, in place of the "followed" badge. */
+  header?: ReactNode;
+}
+
+export function PlaceCard({ place, storyLineCount, header }: PlaceCardProps): ReactNode {
+  const isFollowed = useOwnRecord(useScope().follows, place.ownerId) !== undefined;
+  const distance = useDistanceLabel(place);
+  const details = joinDetails([
+    formatTown(place),
+    distance,
+    place.saveCount > 0 && formatCount(place.saveCount, 'save'),
+  ]);
+  return (
+    <Card testID="place-card">
+      {header}
+      <View>
+        <Pressable onPress={() => openPlace(place.id)}>
+          <PlacePhoto source={place.cover.thumbnailUrl} category={place.category} aspectRatio={16 / 9}>
+            {isFollowed && !header && <PhotoBadge label={FOLLOWED_LABEL} l="$sm" b="$sm" />}
+          </PlacePhoto>
+          <YStack p="$md" pr={SIZE.touch + SPACE.xl} gap="$xxs">
+            <Text variant="cardTitle" numberOfLines={2}>
+              {place.title}
+            </Text>
+            <CategoryLabel category={place.category} details={details} />
+            <Text variant="caption" numberOfLines={storyLineCount}>
+              {place.story}
+            </Text>
+          </YStack>
+        </Pressable>
+        <View position="absolute" t="$sm" r="$sm">
+          <SaveButton isFloating place={place} />
+        </View>
+        <IconButton
+          icon="navigation"
+          iconColor="onAccent"
+          label={`Directions to ${place.title}`}
+          position="absolute"
+          b="$lg"
+          r="$md"
+          bg="$accent"
+          onPress={() => openDirections(place).catch(showFailure)}
+        />
+      </View>
+    </Card>
+  );
+}

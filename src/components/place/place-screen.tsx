@@ -1,0 +1,115 @@
+import { useDistanceLabel } from '@/hooks/use-distance';
+import { useRecord } from '@/hooks/use-records';
+import { useSaveToggle } from '@/hooks/use-saved';
+import { useScope } from '@/hooks/use-scope';
+import { formatBearing, formatCount, formatTown, joinDetails } from '@/lib/format';
+import { goBack } from '@/lib/navigation';
+import { createPlaceMessage } from '@/lib/share-messages';
+import { showFailure } from '@/lib/toast';
+import { openDirections, shareText } from '@/services/device/hand-off';
+import { usePosition } from '@/store/use-position';
+import { SPACE } from '@/tamagui.config';
+import { getBearingDegrees } from '@domain/geo/point';
+import type { Place } from '@domain/schemas/place';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View, XStack, YStack } from 'tamagui';
+import { PersonRow, PersonRowById } from '../people/person-row';
+import { Button } from '../ui/button';
+import { Column } from '../ui/card';
+import { IconButton } from '../ui/icon-button';
+import { Notice } from '../ui/notice';
+import { OfflineBanner } from '../ui/offline-banner';
+import { BottomBar } from '../ui/scroll-content';
+import { Heading, Text } from '../ui/text';
+import { CategoryLabel } from './category-label';
+import { PhotoCarousel } from './photo-carousel';
+import { PlaceMenuButton } from './place-menu-button';
+import { VisitSection } from './visit-section';
+
+function PlaceSummary({ place }: { place: Place }): ReactNode {
+  const position = usePosition((state) => state.position);
+  const distance = useDistanceLabel(place);
+  const direction = position && `${distance} ${formatBearing(getBearingDegrees(position, place))}`;
+  return (
+    <YStack gap="$sm">
+      <CategoryLabel
+        category={place.category}
+        details={joinDetails([formatTown(place), direction, formatCount(place.saveCount, 'save')])}
+      />
+      <Heading aria-level={1} variant="title">
+        {place.title}
+      </Heading>
+      <Text variant="story" select="text">
+        {place.story}
+      </Text>
+      <XStack flexWrap="wrap" gap="$sm" mt="$xs">
+        {place.tags.map((tag) => (
+          <View key={tag} bg="$surfaceMuted" rounded="$pill" px="$md" minH="$chip" maxW="100%" justify="center">
+            <Text variant="label">{tag}</Text>
+          </View>
+        ))}
+      </XStack>
+    </YStack>
+  );
+}
+
+function PlaceActions({ place }: { place: Place }): ReactNode {
+  const { isSaved, toggleSaved } = useSaveToggle(place);
+  return (
+    <BottomBar flexDirection="row">
+      <Button
+        flex={1}
+        variant="secondary"
+        icon="bookmark"
+        isIconFilled={isSaved}
+        label={isSaved ? 'Saved' : 'Save'}
+        onPress={toggleSaved}
+      />
+      <Button flex={1} icon="navigation" label="Directions" onPress={() => openDirections(place).catch(showFailure)} />
+    </BottomBar>
+  );
+}
+
+export function PlaceScreen({ place }: { place: Place }): ReactNode {
+  const { services, ownPlaceChanges } = useScope();
+  const insets = useSafeAreaInsets();
+  const isUnsent = useRecord(ownPlaceChanges, place.id)?.isSent === false;
+  const sharePlace = (): Promise<void> =>
+    shareText(createPlaceMessage(place, services.settings.linkOrigin)).catch(showFailure);
+
+  return (
+    <View flex={1} bg="$background">
+      <ScrollView>
+        <Column>
+          <PhotoCarousel place={place} />
+          <YStack p="$lg" gap="$md">
+            <Notice message={isUnsent ? 'Only you can see this version until it has been sent.' : null} />
+            <Notice
+              tone="warning"
+              message={place.status === 'hidden' ? 'This place is under review, so others can’t see it.' : null}
+            />
+            <PlaceSummary place={place} />
+            <PersonRowById
+              userId={place.ownerId}
+              freshness="live"
+              fallback={place.owner && <PersonRow user={{ ...place.owner, id: place.ownerId }} />}
+            />
+            {place.status === 'published' && !isUnsent && <VisitSection place={place} />}
+          </YStack>
+        </Column>
+      </ScrollView>
+      <View position="absolute" t={0} l={0} r={0} height={insets.top} bg="$frost" />
+      <XStack position="absolute" t={insets.top + SPACE.md} l="$md" r="$md" gap="$sm" pointerEvents="box-none">
+        <IconButton isFloating icon="chevron-left" label="Back" mr="auto" onPress={goBack} />
+        <IconButton isFloating icon="share" label="Share" onPress={sharePlace} />
+        <PlaceMenuButton place={place} />
+      </XStack>
+      <Column>
+        <OfflineBanner />
+      </Column>
+      <PlaceActions place={place} />
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { CachedDocument } from '@/hooks/use-cached-document';
+import type { ReactNode } from 'react';
+import { View } from 'tamagui';
+import { ErrorState } from '../ui/empty-state';
+import { Screen } from '../ui/screen';
+import { SkeletonCard } from '../ui/skeleton';
+
+/** Shown until the document of a screen has arrived. */
+export function LoadingScreen({ error, retry }: Omit<CachedDocument<unknown>, 'value'>): ReactNode {
+  return (
+    <Screen title={null}>
+      {error ? (
+        <ErrorState error={error} onRetry={retry} />
+      ) : (
+        <View px="$md">
+          <SkeletonCard />
+        </View>
+      )}
+    </Screen>
+  );
+}

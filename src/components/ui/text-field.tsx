@@ -1,0 +1,76 @@
+import { formatNumber } from '@/lib/format';
+import { SPACE } from '@/tamagui.config';
+import type { LengthRange } from '@domain/limits';
+import { countCodePoints } from '@domain/text/normalize';
+import { type ReactNode, useState } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { XStack } from 'tamagui';
+import { Field } from './field';
+import { IconButton } from './icon-button';
+import { TextInput, type TextInputProps } from './text-input';
+
+interface TextFieldProps<Values extends FieldValues, Output> extends TextInputProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+  /** Shows a live character count. Longer text is refused with a message and never cut off. */
+  limit?: LengthRange;
+}
+
+const MULTILINE_STYLE = {
+  minHeight: 132,
+  maxHeight: 260,
+  paddingVertical: SPACE.md,
+  textAlignVertical: 'top',
+} as const;
+
+export function TextField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>): ReactNode {
+  const { control, name, label, hint, limit, secureTextEntry, onChangeText, ...inputProps } = props;
+  const {
+    field: { value, onChange, onBlur, ref },
+    fieldState: { error },
+  } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const counter = limit && `${formatNumber(countCodePoints(value.trim()))} / ${formatNumber(limit.max)}`;
+  const restingBorderColor = isFocused ? '$accent' : '$borderStrong';
+
+  return (
+    <Field label={label} hint={hint} error={error?.message} counter={counter}>
+      <XStack
+        bg="$surface"
+        rounded="$md"
+        borderWidth={1}
+        borderColor={error ? '$danger' : restingBorderColor}
+        items="center"
+      >
+        <TextInput
+          ref={ref}
+          aria-label={label}
+          value={value}
+          onChangeText={(text) => {
+            onChange(text);
+            onChangeText?.(text);
+          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur();
+          }}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          style={[{ paddingHorizontal: SPACE.md }, inputProps.multiline && MULTILINE_STYLE]}
+          {...inputProps}
+        />
+        {secureTextEntry && (
+          <IconButton
+            icon={isRevealed ? 'eye-off' : 'eye'}
+            iconColor="colorMuted"
+            label={isRevealed ? 'Hide what you typed' : 'Show what you typed'}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </XStack>
+    </Field>
+  );
+}
