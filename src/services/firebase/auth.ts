@@ -23,6 +23,12 @@ export async function assertSignedInAs({ auth }: FirebaseClients, userId: string
   if (auth.currentUser?.uid !== userId) throw new Failure('signed_out');
 }
 
+/** Returns null for a guest. */
+export async function getIdToken({ auth }: FirebaseClients): Promise<string | null> {
+  await auth.authStateReady();
+  return auth.currentUser?.getIdToken() ?? null;
+}
+
 export async function signInWithPassword({ auth }: FirebaseClients, { email, password }: Credentials): Promise<void> {
   await signInWithEmailAndPassword(auth, email, password);
 }
@@ -33,8 +39,13 @@ export async function signUpWithPassword({ auth }: FirebaseClients, { email, pas
 
 /** Returns the one-time code of a sign-in link, or null when `url` is another kind of link. */
 export function parseSignInCode(url: string): string | null {
-  const action = parseActionCodeURL(url);
-  return action?.operation === 'EMAIL_SIGNIN' ? action.code : null;
+  try {
+    const action = parseActionCodeURL(url);
+    return action?.operation === 'EMAIL_SIGNIN' ? action.code : null;
+  } catch {
+    // The SDK throws a URIError for a malformed percent escape.
+    return null;
+  }
 }
 
 export async function signInWithCode({ auth }: FirebaseClients, email: string, code: string): Promise<void> {
