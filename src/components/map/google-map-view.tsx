@@ -1,75 +1,39 @@
-import type { MapLayer, MapMarker, MapViewProps } from '@/services/contracts/map-view';
-import { type Camera, ZOOM_LEVELS } from '@domain/geo/camera';
-import { type LatLng, wrapLongitude } from '@domain/geo/point';
-import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { MapLayer, MapViewProps } from '@/services/contracts/map-view';
+import { ZOOM_LEVELS } from '@domain/geo/camera';
+import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import NativeMapView, {
-  type Camera as NativeCamera,
-  type LatLng as NativeLatLng,
+  type MapPressEvent,
   type MapType,
-  Marker,
+  type PoiClickEvent,
   Polyline,
   PROVIDER_GOOGLE,
 } from 'react-native-maps';
+import { createCameraController } from './google-map-camera';
+import { fromNativeLatLng, toNativeCamera, toNativeLatLng } from './google-map-coordinates';
+import { GoogleMapMarker } from './google-map-marker';
 import { GOOGLE_MAP_STYLES } from './google-map-styles';
 
 const MAP_TYPES: Record<MapLayer, MapType> = { map: 'standard', satellite: 'hybrid', terrain: 'terrain' };
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-const PATH_STYLE = { strokeWidth: 3, lineDashPattern: [8, 8] };
-/** A tracked marker is rasterized on every frame, so tracking stops this long after its content last changed. */
-const REDRAW_WINDOW_MS = 500;
-
-function toNativeLatLng({ lat, lng }: LatLng): NativeLatLng {
-  return { latitude: lat, longitude: lng };
-}
-
-function toNativeCamera(camera: Camera): NativeCamera {
-  return { center: toNativeLatLng(camera), zoom: camera.zoom, heading: 0, pitch: 0 };
-}
-
-function GoogleMarker({ marker }: { marker: MapMarker }): ReactNode {
-  const [requestedRevision, setRequestedRevision] = useState(1);
-  const [drawnRevision, setDrawnRevision] = useState(0);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawnRevision(requestedRevision), REDRAW_WINDOW_MS);
-    return () => clearTimeout(timer);
-  }, [requestedRevision]);
-
-  return (
-    <Marker
-      coordinate={toNativeLatLng(marker)}
-      anchor={CENTER_ANCHOR}
-      zIndex={marker.zIndex}
-      tracksViewChanges={drawnRevision < requestedRevision}
-      accessibilityLabel={marker.accessibilityLabel}
-      stopPropagation
-      onPress={marker.onPress}
-    >
-      <View collapsable={false}>{marker.renderContent(() => setRequestedRevision((revision) => revision + 1))}</View>
-    </Marker>
-  );
-}
+const PATH_WIDTH = 3;
+const DASH_PIXELS = PixelRatio.getPixelSizeForLayoutSize(6);
+/** iOS measures a pattern in meters and allocates every dash, which a long path cannot afford. Its line is solid. */
+const PATH_DASH_PATTERN = Platform.select({ android: [DASH_PIXELS, DASH_PIXELS] });
 
 /** The map view of phones. Only entry points import it, because react-native-maps cannot load in a browser. */
 export function GoogleMapView(props: MapViewProps): ReactNode {
   const { ref, initialCamera, layer, colorScheme, padding, markers, path, onCameraIdle, onPress } = props;
   const mapRef = useRef<NativeMapView>(null);
+  const [cameraController] = useState(createCameraController);
+  useImperativeHandle(ref, () => cameraController, [cameraController]);
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      moveCamera(camera, durationMs) {
-        if (durationMs > 0) mapRef.current?.animateCamera(toNativeCamera(camera), { duration: durationMs });
-        else mapRef.current?.setCamera(toNativeCamera(camera));
-      },
-    }),
-    [],
-  );
+  async function reportCamera(isGesture = false): Promise<void> {
+    const camera = await cameraController.handleIdle(isGesture);
+    if (camera) onCameraIdle(camera);
+  }
 
-  async function reportCamera(): Promise<void> {
-    const camera = await mapRef.current?.getCamera();
-    if (camera?.zoom === undefined) return;
-    onCameraIdle({ lat: camera.center.latitude, lng: wrapLongitude(camera.center.longitude), zoom: camera.zoom });
+  function reportPress({ nativeEvent }: MapPressEvent | PoiClickEvent): void {
+    onPress?.(fromNativeLatLng(nativeEvent.coordinate));
   }
 
   return (
@@ -79,6 +43,8 @@ export function GoogleMapView(props: MapViewProps): ReactNode {
       style={StyleSheet.absoluteFill}
       initialCamera={toNativeCamera(initialCamera)}
       mapType={MAP_TYPES[layer]}
+      // Android reads this once, so the base scheme is fixed and the custom style alone makes the map dark.
+      userInterfaceStyle="light"
       customMapStyle={GOOGLE_MAP_STYLES[colorScheme]}
       mapPadding={{ ...padding, left: 0, right: 0 }}
       maxZoomLevel={ZOOM_LEVELS.max}
@@ -87,16 +53,22 @@ export function GoogleMapView(props: MapViewProps): ReactNode {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsIndoors={false}
-      onRegionChangeComplete={reportCamera}
-      onPress={({ nativeEvent }) => {
-        // Android also reports a tap on a marker as a tap on the map.
-        if (nativeEvent.action === 'marker-press') return;
-        onPress?.({ lat: nativeEvent.coordinate.latitude, lng: nativeEvent.coordinate.longitude });
-      }}
+      onMapReady={() => cameraController.attachMap(mapRef.current)}
+      onRegionChangeComplete={(_region, { isGesture }) => reportCamera(isGesture)}
+      onPress={reportPress}
+      // A tap on one of Google's own labels raises only this event.
+      onPoiClick={reportPress}
     >
-      {path && <Polyline coordinates={path.points.map(toNativeLatLng)} strokeColor={path.color} {...PATH_STYLE} />}
+      {path && (
+        <Polyline
+          coordinates={path.points.map(toNativeLatLng)}
+          strokeColor={path.color}
+          strokeWidth={PATH_WIDTH}
+          lineDashPattern={PATH_DASH_PATTERN}
+        />
+      )}
       {markers.map((marker) => (
-        <GoogleMarker key={marker.key} marker={marker} />
+        <GoogleMapMarker key={marker.key} marker={marker} />
       ))}
     </NativeMapView>
   );

@@ -12,7 +12,12 @@ const KEYBOARD_GAP = 56;
 export function ScrollContent({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAwareScrollView bottomOffset={KEYBOARD_GAP} keyboardShouldPersistTaps="handled" tabIndex={0}>
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_GAP}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      tabIndex={0}
+    >
       <YStack gap="$lg" px="$lg" pt="$xs" pb={insets.bottom + SPACE.xl}>
         {children}
       </YStack>
