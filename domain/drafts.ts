@@ -1,5 +1,5 @@
-import { difference, intersection } from 'lodash-es';
-import type { DraftValues, PlaceSubmission } from './schemas/draft';
+import { difference, intersection, isEqual } from 'lodash-es';
+import { type DraftValues, placeFormSchema, type PlaceSubmission } from './schemas/draft';
 import { MOODS, UNKNOWN_COUNTRY } from './schemas/place';
 
 export const EMPTY_DRAFT_VALUES: DraftValues = {
@@ -32,6 +32,12 @@ export function createDraftValues({ content, photos }: PlaceSubmission): DraftVa
     area,
     country,
   };
+}
+
+/** True when submitting `values` would publish the same place as `submission`. */
+export function matchesSubmission(values: DraftValues, submission: PlaceSubmission): boolean {
+  const result = placeFormSchema.safeParse(values);
+  return result.success && isEqual(createDraftValues(result.data), createDraftValues(submission));
 }
 
 /** True for a path in the device's file store, false for a URL. */

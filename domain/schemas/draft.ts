@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_PHOTOS } from '../limits';
+import { normalizeLine } from '../text/normalize';
 import { latLngSchema } from './fields';
 import { categorySchema, imageSchema, placeContentSchema } from './place';
 
@@ -31,7 +32,7 @@ export const placeFormSchema = draftValuesSchema.transform((values, context): Pl
   const addIssue = (field: string, message: string): void =>
     context.addIssue({ code: 'custom', path: [field], message });
   const position = latLngSchema.safeParse(values.position, { error: () => 'Choose where it is.' });
-  const tags = [...values.moods, ...values.tagText.split(TAG_SEPARATORS).filter((tag) => tag.trim())];
+  const tags = [...values.moods, ...values.tagText.split(TAG_SEPARATORS).filter((tag) => normalizeLine(tag))];
   const details = placeContentSchema.omit({ lat: true, lng: true }).safeParse({ ...values, tags });
 
   if (position.error) addIssue('position', position.error.issues[0].message);

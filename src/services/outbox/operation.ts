@@ -43,8 +43,9 @@ export function getDocumentPath({ kind, id }: Operation): string {
   }
 }
 
-/** True when the rules accept `child` only while the document of `parent` exists. */
+/** True when the rules' verdict on `child` depends on whether the document of `parent` exists. */
 function refersTo(child: Operation, parent: Operation): boolean {
+  if (child.kind === 'follows' && parent.kind === 'blocks') return child.id === parent.id;
   if (child.kind === 'savedPlaces' && parent.kind === 'collections') return child.record?.collectionId === parent.id;
   const isAboutPlace = child.kind === 'savedPlaces' || child.kind === 'visits';
   const changesExistence = parent.kind === 'placeDeletion' || (parent.kind === 'place' && parent.isNew);

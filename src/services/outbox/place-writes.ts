@@ -1,35 +1,18 @@
 import { COLLECTIONS, joinIds } from '@domain/documents';
 import { encodeGeohash } from '@domain/geo/point';
-import { DAY_MS, MAX_PLACES_PER_DAY } from '@domain/limits';
-import type { PlaceSubmission } from '@domain/schemas/draft';
-import { quotaSchema } from '@domain/schemas/place';
 import { foldText } from '@domain/text/fold';
-import { doc, type Firestore, runTransaction, serverTimestamp, type Transaction } from 'firebase/firestore';
-import { Failure } from '../failure';
+import { doc, serverTimestamp } from 'firebase/firestore';
+import { Failure, hasFailureCode } from '../failure';
+import type { OperationOf } from './operation';
+import { consumeQuota, type QuotaRequest } from './quota';
+import { runAbortableTransaction, type WriteContext } from './write-context';
 
-interface PlaceAddress {
-  firestore: Firestore;
-  userId: string;
-  placeId: string;
-}
-
-/** Counts one new place against the daily limit, as the rules require of every create. */
-async function consumeQuota(transaction: Transaction, { firestore, userId, placeId }: PlaceAddress): Promise<void> {
-  const reference = doc(firestore, COLLECTIONS.quotas, userId);
-  const quota = quotaSchema.optional().parse((await transaction.get(reference)).data());
-  const fields = { lastPlaceId: placeId, updatedAt: serverTimestamp() };
-  if (!quota || Date.now() >= quota.windowStartedAt + DAY_MS) {
-    transaction.set(reference, { ...fields, windowStartedAt: serverTimestamp(), placeCount: 1 });
-  } else if (quota.placeCount < MAX_PLACES_PER_DAY) {
-    transaction.update(reference, { ...fields, placeCount: quota.placeCount + 1 });
-  } else {
-    throw new Failure('daily_limit', { retryAt: quota.windowStartedAt + DAY_MS });
-  }
-}
-
-/** Creates the place, or updates it when it exists, as it does after a lost reply. `photos` must be uploaded. */
-export function writePlace(address: PlaceAddress, { content, photos }: PlaceSubmission): Promise<void> {
-  const { firestore, userId, placeId } = address;
+function commitPlace(
+  context: WriteContext,
+  { id: placeId, isNew, submission: { content, photos } }: OperationOf<'place'>,
+  { canStartWindow }: Pick<QuotaRequest, 'canStartWindow'>,
+): Promise<void> {
+  const { firestore, userId } = context;
   const reference = doc(firestore, COLLECTIONS.places, placeId);
   const fields = {
     ...content,
@@ -40,13 +23,14 @@ export function writePlace(address: PlaceAddress, { content, photos }: PlaceSubm
     updatedAt: serverTimestamp(),
   };
 
-  return runTransaction(firestore, async (transaction) => {
+  return runAbortableTransaction(context, async (transaction) => {
     const existing = (await transaction.get(reference)).data();
-    if (existing?.status === 'deleted') throw new Failure('place_unavailable');
+    const wasPurged = !existing && !isNew;
+    if (wasPurged || existing?.status === 'deleted') throw new Failure('place_unavailable');
     if (existing) {
       transaction.update(reference, fields);
     } else {
-      await consumeQuota(transaction, address);
+      await consumeQuota(transaction, context, { placeId, canStartWindow });
       transaction.set(reference, { ...fields, ownerId: userId, status: 'published', createdAt: serverTimestamp() });
     }
     for (let order = 0; order < Math.max(photos.length, existing?.photoCount ?? 0); order++) {
@@ -57,10 +41,20 @@ export function writePlace(address: PlaceAddress, { content, photos }: PlaceSubm
   });
 }
 
+/** Creates the place, or updates it when it exists, as it does after a lost reply. Its photos must be uploaded. */
+export async function writePlace(context: WriteContext, operation: OperationOf<'place'>): Promise<void> {
+  try {
+    await commitPlace(context, operation, { canStartWindow: true });
+  } catch (error) {
+    if (!hasFailureCode(error, 'permission_denied')) throw error;
+    await commitPlace(context, operation, { canStartWindow: false });
+  }
+}
+
 /** Does nothing when the place was never created or is already deleted. */
-export function markPlaceDeleted({ firestore, placeId }: PlaceAddress): Promise<void> {
-  const reference = doc(firestore, COLLECTIONS.places, placeId);
-  return runTransaction(firestore, async (transaction) => {
+export function markPlaceDeleted(context: WriteContext, placeId: string): Promise<void> {
+  const reference = doc(context.firestore, COLLECTIONS.places, placeId);
+  return runAbortableTransaction(context, async (transaction) => {
     const existing = (await transaction.get(reference)).data();
     if (existing && existing.status !== 'deleted') {
       transaction.update(reference, { status: 'deleted', updatedAt: serverTimestamp() });

@@ -4,12 +4,12 @@ import type { FirebaseClients } from '../contracts/services';
 import type { FailureCode } from '../failure';
 import type { Operation } from './operation';
 
-/** The rules give no reason for a refusal, so this reads the documents that decide it. */
+/** The rules give no reason for a refusal, so this reads the documents that decide it. Null when none does. */
 export async function findRefusalCause(
   firebase: FirebaseClients,
   userId: string,
   operation: Operation,
-): Promise<FailureCode> {
+): Promise<FailureCode | null> {
   if ((await fetchUser(firebase, userId))?.banned) return 'banned';
   if (operation.kind === 'follows') return 'user_unavailable';
   if ((operation.kind === 'savedPlaces' || operation.kind === 'visits') && operation.record) {
@@ -17,5 +17,5 @@ export async function findRefusalCause(
     if (place?.status !== 'published') return 'place_unavailable';
     if (operation.kind === 'savedPlaces') return 'collection_missing';
   }
-  return 'permission_denied';
+  return null;
 }

@@ -17,11 +17,12 @@ export function createOperationSender(firebase: FirebaseClients, userId: string)
     await assertSignedInAs(firebase, userId);
     if (signal.aborted) return;
     try {
-      await writeOperation(firebase.firestore, userId, operation);
+      await writeOperation({ firestore: firebase.firestore, userId, signal }, operation);
     } catch (error) {
-      if (!hasFailureCode(error, 'permission_denied')) throw error;
+      if (!hasFailureCode(error, 'permission_denied', 'daily_limit')) throw error;
       await assertSignedInAs(firebase, userId);
-      throw new Failure(await findRefusalCause(firebase, userId, operation), { cause: error });
+      const causeCode = await findRefusalCause(firebase, userId, operation);
+      throw causeCode ? new Failure(causeCode, { cause: error }) : error;
     }
   }
 

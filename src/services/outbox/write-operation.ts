@@ -1,17 +1,9 @@
-import {
-  deleteDoc,
-  doc,
-  type DocumentData,
-  type Firestore,
-  runTransaction,
-  serverTimestamp,
-  setDoc,
-  Timestamp,
-} from 'firebase/firestore';
+import { deleteDoc, doc, type DocumentData, serverTimestamp, setDoc, Timestamp } from 'firebase/firestore';
 import { omit } from 'lodash-es';
 import type { RecordKind } from '../api/account-records';
 import { getDocumentPath, type Operation, type OperationOf } from './operation';
 import { markPlaceDeleted, writePlace } from './place-writes';
+import { runAbortableTransaction, type WriteContext } from './write-context';
 
 /** The rules accept only the server's clock for the time of a write. */
 function getTimeFields(operation: OperationOf<RecordKind>): DocumentData {
@@ -31,25 +23,25 @@ function getTimeFields(operation: OperationOf<RecordKind>): DocumentData {
 }
 
 /** Applies `operation` to Firestore. The photos of a place must already be uploaded. */
-export async function writeOperation(firestore: Firestore, userId: string, operation: Operation): Promise<void> {
-  const reference = doc(firestore, getDocumentPath(operation));
+export async function writeOperation(context: WriteContext, operation: Operation): Promise<void> {
+  const reference = doc(context.firestore, getDocumentPath(operation));
   switch (operation.kind) {
     case 'place':
-      return writePlace({ firestore, userId, placeId: operation.id }, operation.submission);
+      return writePlace(context, operation);
     case 'placeDeletion':
-      return markPlaceDeleted({ firestore, userId, placeId: operation.id });
+      return markPlaceDeleted(context, operation.id);
     case 'savedPlaceOrder':
-      return runTransaction(firestore, async (transaction) => {
+      return runAbortableTransaction(context, async (transaction) => {
         if ((await transaction.get(reference)).exists()) transaction.update(reference, { order: operation.order });
       });
     case 'report':
-      return runTransaction(firestore, async (transaction) => {
+      return runAbortableTransaction(context, async (transaction) => {
         if ((await transaction.get(reference)).exists()) return;
         const { target, content } = operation;
         transaction.set(reference, {
           ...target,
           ...content,
-          reporterId: userId,
+          reporterId: context.userId,
           status: 'open',
           createdAt: serverTimestamp(),
         });

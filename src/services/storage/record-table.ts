@@ -1,4 +1,4 @@
-import { attempt, once } from 'lodash-es';
+import { attempt, isString, once } from 'lodash-es';
 import { z } from 'zod';
 import type { KeyValueStorage } from './key-value-storage';
 
@@ -25,7 +25,7 @@ export function createRecordTable<Value>(
   const toKey = (id: string): string => keyPrefix + encodeURIComponent(id);
   const getIds = once(() => {
     const keys = storage.getAllKeys().filter((key) => key.startsWith(keyPrefix));
-    return new Set(keys.map((key) => decodeURIComponent(key.slice(keyPrefix.length))));
+    return new Set(keys.map((key) => attempt(decodeURIComponent, key.slice(keyPrefix.length))).filter(isString));
   });
 
   function get(id: string): Value | undefined {

@@ -1,9 +1,9 @@
-import { createOperationSender } from '@/services/outbox/send-operation';
 import { limitWritesTo } from '@/services/storage/key-value-storage';
 import type { StoreApi } from 'zustand';
 import type { ReadableTable } from '../core/table-store';
 import { type Caches, createCaches, selectPublishedPlaces } from './caches';
 import { type CellSubscriptions, createCellSubscriptions } from './cell-subscriptions';
+import { startDraftFileCleanup } from './draft-file-cleanup';
 import { createDrafts, type Drafts } from './drafts';
 import { createFeed, type Feed } from './feed';
 import { createLocalState, type LocalState } from './local-state';
@@ -17,6 +17,7 @@ import { createPhotoUploads, type PhotoUploads } from './photo-uploads';
 import { startSavedPlaceSync } from './saved-place-sync';
 import type { ScopeContext } from './scope-context';
 import { createSyncedTable, type SyncedTable } from './synced-table';
+import { createUploadingSender } from './uploading-sender';
 
 /** Everything that belongs to one account. It is created at sign-in and stops when `signal` aborts. */
 export interface AccountScope extends ScopeContext, LocalState {
@@ -39,15 +40,6 @@ export interface AccountScope extends ScopeContext, LocalState {
   feed: Feed;
 }
 
-function createUploadingOutbox(context: ScopeContext, uploads: PhotoUploads): Outbox {
-  const sendOperation = createOperationSender(context.services.firebase, context.userId);
-  return createOutbox(context, async (operation, signal) => {
-    if (operation.kind !== 'place') return sendOperation(operation, signal);
-    await uploads.uploadPhotos(operation.id, operation.submission, signal);
-    return sendOperation({ ...operation, submission: uploads.resolveUrls(operation.id, operation.submission) }, signal);
-  });
-}
-
 export function createAccountScope(baseContext: ScopeContext): AccountScope {
   const context = { ...baseContext, storage: limitWritesTo(baseContext.storage, baseContext.signal) };
 
@@ -66,12 +58,12 @@ export function createAccountScope(baseContext: ScopeContext): AccountScope {
   );
   const offlineAreas = createOfflineAreas(context, caches, covers);
   const uploads = createPhotoUploads(context);
-  const outbox = createUploadingOutbox(context, uploads);
-  // Created before `drafts`: on "sent" it reads the upload URLs that `drafts` then releases.
+  const outbox = createOutbox(context, createUploadingSender(context, uploads));
   const ownPlaceChanges = createOwnPlaceChanges(context, { outbox, uploads, caches });
   const drafts = createDrafts(context, outbox, uploads);
   const savedPlaces = createSyncedTable(context, outbox, 'savedPlaces');
   startSavedPlaceSync(context, { savedPlaces, caches, covers });
+  startDraftFileCleanup(context, { drafts, outbox, uploads });
 
   return {
     ...context,

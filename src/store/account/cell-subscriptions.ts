@@ -1,7 +1,7 @@
 import { watchCell } from '@/services/api/map-cells';
 import { decodeCell } from '@domain/map/cell-codec';
 import type { Cell } from '@domain/map/cells';
-import { difference, omit } from 'lodash-es';
+import { attempt, difference, isError, omit } from 'lodash-es';
 import { createStore, type StoreApi } from 'zustand';
 import { subscribeWithRetry } from '../core/connectivity';
 import type { Caches } from './caches';
@@ -19,7 +19,8 @@ export function createCellSubscriptions(context: ScopeContext, caches: Caches): 
   const unsubscribes = new Map<string, () => void>();
 
   function setCell(cellId: string, content: string | null): void {
-    cells.setState({ [cellId]: content ? decodeCell(content) : {} });
+    const cell = content ? attempt(decodeCell, content) : {};
+    cells.setState({ [cellId]: isError(cell) ? {} : cell });
   }
 
   function subscribeToCell(cellId: string): () => void {
@@ -40,6 +41,7 @@ export function createCellSubscriptions(context: ScopeContext, caches: Caches): 
       unsubscribes.delete(cellId);
     }
     if (removedIds.length > 0) cells.setState(omit(cells.getState(), removedIds), true);
+    if (context.signal.aborted) return;
     for (const cellId of difference(cellIds, watchedIds)) unsubscribes.set(cellId, subscribeToCell(cellId));
   }
 

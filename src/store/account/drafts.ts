@@ -1,9 +1,9 @@
 import { type FailureCode, failureCodeSchema } from '@/services/failure';
-import { isPlaceOperation, type OperationOf } from '@/services/outbox/operation';
-import { createDraftValues } from '@domain/drafts';
+import type { Operation, OperationOf } from '@/services/outbox/operation';
+import { createDraftValues, matchesSubmission } from '@domain/drafts';
 import { draftValuesSchema, type PlaceSubmission } from '@domain/schemas/draft';
 import { z } from 'zod';
-import { createTableStore, type ReadableTable } from '../core/table-store';
+import { createTableStore, pickReadable, type ReadableTable } from '../core/table-store';
 import type { Outbox } from './outbox';
 import type { OutboxEntry } from './outbox-entry';
 import type { PhotoUploads } from './photo-uploads';
@@ -22,6 +22,8 @@ const draftSchema = z.object({
 });
 export type Draft = z.output<typeof draftSchema>;
 
+type SubmissionEntry = OutboxEntry & { operation: OperationOf<'place'> };
+
 /** Place forms that are not submitted. A submitted one is an outbox entry instead, and returns here when refused. */
 export interface Drafts extends ReadableTable<Draft> {
   saveDraft(draft: Pick<Draft, 'id' | 'isNew' | 'values'>): void;
@@ -31,64 +33,71 @@ export interface Drafts extends ReadableTable<Draft> {
   discardDraft(placeId: string): void;
 }
 
+function isSupersededBy(draft: Draft, operation: Operation): boolean {
+  if (operation.kind === 'place') return matchesSubmission(draft.values, operation.submission);
+  return operation.kind === 'placeDeletion';
+}
+
 export function createDrafts({ storage }: ScopeContext, outbox: Outbox, uploads: PhotoUploads): Drafts {
   const table = createTableStore(storage, 'drafts', draftSchema);
 
-  function listSubmissions(placeId: string): OutboxEntry[] {
-    return outbox.list().filter(({ operation }) => operation.kind === 'place' && operation.id === placeId);
+  function listSubmissions(placeId: string): SubmissionEntry[] {
+    return outbox
+      .list()
+      .filter((entry): entry is SubmissionEntry => entry.operation.kind === 'place' && entry.operation.id === placeId);
+  }
+
+  /** A form reads `isNew` once, when it opens, so the stored records take precedence. */
+  function isUnpublished({ id, isNew }: Pick<Draft, 'id' | 'isNew'>): boolean {
+    return listSubmissions(id).some((entry) => entry.operation.isNew) || (table.get(id)?.isNew ?? isNew);
+  }
+
+  function putDraft(draft: Omit<Draft, 'updatedAt'>): void {
+    if (!table.get(draft.id)) uploads.trackPlace(draft.id);
+    table.set(draft.id, { ...draft, isNew: isUnpublished(draft), updatedAt: Date.now() });
   }
 
   function restoreDraft({ id, isNew, submission }: OperationOf<'place'>, failureCode: FailureCode | null): void {
     // An existing draft was typed after the submission, so its values win.
     const values = table.get(id)?.values ?? createDraftValues(submission);
-    table.set(id, { id, isNew, wasSubmitted: true, values, failureCode, updatedAt: Date.now() });
+    putDraft({ id, isNew, wasSubmitted: true, values, failureCode });
+  }
+
+  // A move between this table and the outbox takes two writes, and the app can be killed between them.
+  for (const { operation } of outbox.list()) {
+    const draft = table.get(operation.id);
+    if (draft && isSupersededBy(draft, operation)) table.remove(draft.id);
   }
 
   outbox.addListener((event) => {
     const { operation, sequence } = event.entry;
-    if (!isPlaceOperation(operation)) return;
-    if (event.type === 'refused' && operation.kind === 'place') restoreDraft(operation, event.failure.code);
-    const areFilesInUse =
-      table.get(operation.id) || listSubmissions(operation.id).some((entry) => entry.sequence !== sequence);
-    if (event.type === 'sent' && !areFilesInUse) {
-      void uploads.releaseFiles(operation.id, operation.kind === 'place' ? operation.submission : null);
-    }
+    if (operation.kind !== 'place') return;
+    const isLatest = listSubmissions(operation.id).at(-1)?.sequence === sequence;
+    if (event.type === 'refused' && isLatest) restoreDraft(operation, event.failure.code);
+    const draft = table.get(operation.id);
+    if (event.type === 'sent' && draft) table.set(draft.id, { ...draft, isNew: false });
   });
 
   return {
-    get: table.get,
-    list: table.list,
-    subscribe: table.subscribe,
+    ...pickReadable(table),
     saveDraft({ id, isNew, values }) {
-      table.set(id, {
-        wasSubmitted: false,
-        failureCode: null,
-        ...table.get(id),
-        id,
-        isNew,
-        values,
-        updatedAt: Date.now(),
-      });
+      putDraft({ wasSubmitted: false, failureCode: null, ...table.get(id), id, isNew, values });
     },
     submitDraft({ id, isNew }, submission) {
-      outbox.enqueue({ kind: 'place', id, isNew, submission }, submission.content.title);
+      outbox.enqueue({ kind: 'place', id, isNew: isUnpublished({ id, isNew }), submission }, submission.content.title);
       table.remove(id);
     },
     withdrawSubmission(placeId) {
-      for (const entry of listSubmissions(placeId).reverse()) {
-        if (entry.operation.kind === 'place') restoreDraft(entry.operation, null);
-        outbox.cancel(entry);
-      }
+      const entries = listSubmissions(placeId);
+      const latestEntry = entries.at(-1);
+      if (latestEntry) restoreDraft(latestEntry.operation, null);
+      for (const entry of entries) outbox.cancel(entry);
     },
     discardDraft(placeId) {
       const draft = table.get(placeId);
       if (!draft) return;
       if (draft.isNew && draft.wasSubmitted) outbox.enqueue({ kind: 'placeDeletion', id: placeId }, draft.values.title);
       table.remove(placeId);
-      // The photos of a submission may be in use: on the server, or by its outbox entry.
-      if (!draft.wasSubmitted && listSubmissions(placeId).length === 0 && !uploads.get(placeId)) {
-        void uploads.releaseFiles(placeId, null);
-      }
     },
   };
 }

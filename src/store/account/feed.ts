@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import { subscribeWithRetry } from '../core/connectivity';
 import { createStoredState } from '../core/stored-state';
-import type { ScopeContext } from './scope-context';
+import { addScopeCleanup, type ScopeContext } from './scope-context';
 
 export interface FeedState extends Page<FeedEntry> {
   /** False until the server has answered; `items` are then from the last run. */
@@ -26,10 +26,11 @@ export function mergeFirstPage(firstPage: Page<FeedEntry>, loaded: Page<FeedEntr
   const overlapIndex = loaded.items.findIndex((entry) => entry.id === firstPage.items.at(-1)?.id);
   const laterItems = loaded.items.slice(overlapIndex + 1);
   if (!firstPage.fetchNext || overlapIndex === -1 || laterItems.length === 0) return firstPage;
-  return { items: [...firstPage.items, ...laterItems], fetchNext: loaded.fetchNext };
+  return { items: uniqBy([...firstPage.items, ...laterItems], 'id'), fetchNext: loaded.fetchNext };
 }
 
-export function createFeed({ storage, services, connectivity, userId }: ScopeContext): Feed {
+export function createFeed(context: ScopeContext): Feed {
+  const { storage, services, connectivity, userId } = context;
   const stored = createStoredState(storage, 'feed', z.object({ items: z.array(feedEntrySchema) }), { items: [] });
   const state = createStore<FeedState>(() => ({
     ...stored.getState(),
@@ -39,29 +40,33 @@ export function createFeed({ storage, services, connectivity, userId }: ScopeCon
   }));
   let hasLaterPages = false;
 
-  return {
-    state,
-    startListening() {
-      hasLaterPages = false;
-      return subscribeWithRetry(connectivity, watchFeed(services.firebase, userId), (firstPage) => {
-        stored.setState({ items: firstPage.items });
-        state.setState((loaded) => ({
-          ...(hasLaterPages ? mergeFirstPage(firstPage, loaded) : firstPage),
-          isLive: true,
-        }));
-      });
-    },
-    async loadNextPage() {
-      const { fetchNext, nextPageStatus } = state.getState();
-      if (!fetchNext || nextPageStatus === 'loading') return;
-      hasLaterPages = true;
-      state.setState({ nextPageStatus: 'loading' });
-      const page = await fetchNext().catch(() => null);
-      // A snapshot that replaced the list meanwhile makes `page` the continuation of a different list.
-      if (page && state.getState().fetchNext === fetchNext) {
-        state.setState(({ items }) => ({ items: uniqBy([...items, ...page.items], 'id'), fetchNext: page.fetchNext }));
-      }
-      state.setState({ nextPageStatus: page ? 'idle' : 'failed' });
-    },
-  };
+  function applyFirstPage(firstPage: Page<FeedEntry>): void {
+    stored.setState({ items: firstPage.items });
+    state.setState((loaded) => ({ ...(hasLaterPages ? mergeFirstPage(firstPage, loaded) : firstPage), isLive: true }));
+  }
+
+  function startListening(): () => void {
+    hasLaterPages = false;
+    const stopListening = subscribeWithRetry(connectivity, watchFeed(services.firebase, userId), applyFirstPage);
+    addScopeCleanup(context, stopListening);
+    return stopListening;
+  }
+
+  async function loadNextPage(): Promise<void> {
+    const { fetchNext, nextPageStatus } = state.getState();
+    if (!fetchNext || nextPageStatus === 'loading') return;
+    hasLaterPages = true;
+    state.setState({ nextPageStatus: 'loading' });
+    const page = await fetchNext().catch(() => null);
+    if (!page) return state.setState({ nextPageStatus: 'failed' });
+    // A snapshot that replaced the list meanwhile makes `page` the continuation of a different list.
+    if (state.getState().fetchNext !== fetchNext) {
+      state.setState({ nextPageStatus: 'idle' });
+      return loadNextPage();
+    }
+    const items = uniqBy([...state.getState().items, ...page.items], 'id');
+    state.setState({ items, fetchNext: page.fetchNext, nextPageStatus: 'idle' });
+  }
+
+  return { state, startListening, loadNextPage };
 }

@@ -8,7 +8,7 @@ import type { Place } from '@domain/schemas/place';
 import { difference, union } from 'lodash-es';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import { createTableStore, type ReadableTable } from '../core/table-store';
+import { createTableStore, pickReadable, type ReadableTable } from '../core/table-store';
 import { cachePlaces, type Caches } from './caches';
 import type { OfflineCovers } from './offline-covers';
 import { refreshPlaces } from './refresh-places';
@@ -32,7 +32,7 @@ export interface OfflineAreas extends ReadableTable<OfflineArea> {
   downloads: StoreApi<Record<string, AreaDownload | undefined>>;
   addArea(area: Pick<OfflineArea, 'name' | 'bounds'>): Promise<void>;
   /** Resumes or refreshes an area. Covers already on the device are not downloaded again. */
-  downloadArea(area: OfflineArea): Promise<void>;
+  downloadArea(area: Pick<OfflineArea, 'id'>): Promise<void>;
   cancelDownload(areaId: string): void;
   removeArea(areaId: string): Promise<void>;
 }
@@ -78,7 +78,9 @@ export function createOfflineAreas(context: ScopeContext, caches: Caches, covers
     downloads.setState({ [areaId]: undefined });
   }
 
-  async function downloadArea(area: OfflineArea): Promise<void> {
+  async function downloadArea({ id }: Pick<OfflineArea, 'id'>): Promise<void> {
+    const area = table.get(id);
+    if (!area || context.signal.aborted) return;
     cancelDownload(area.id);
     const controller = new AbortController();
     controllers.set(area.id, controller);
@@ -89,7 +91,7 @@ export function createOfflineAreas(context: ScopeContext, caches: Caches, covers
   }
 
   return {
-    ...table,
+    ...pickReadable(table),
     downloads,
     downloadArea,
     cancelDownload,

@@ -2,7 +2,7 @@ import { getFileDirectory } from '@/services/storage/paths';
 import type { Place } from '@domain/schemas/place';
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import { createTableStore, type ReadableTable } from '../core/table-store';
+import { createTableStore, pickReadable, type ReadableTable } from '../core/table-store';
 import type { ScopeContext } from './scope-context';
 
 /** Maps the URL of a cover's small version to its path in the file store. */
@@ -29,7 +29,7 @@ export function createOfflineCovers(context: ScopeContext, listOfflinePlaces: ()
   }
 
   return {
-    ...table,
+    ...pickReadable(table),
     async downloadCovers(places, signal) {
       const missingUrls = places.map((place) => place.cover.thumbnailUrl).filter((url) => !table.get(url));
       await Promise.allSettled(missingUrls.map((url) => limitConcurrency(downloadCover, url, signal)));

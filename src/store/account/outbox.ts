@@ -1,7 +1,7 @@
 import { type Failure, toFailure } from '@/services/failure';
-import { areOrderDependent, type Operation } from '@/services/outbox/operation';
+import { areOrderDependent, type Operation, operationSchema } from '@/services/outbox/operation';
 import type { SendOperation } from '@/services/outbox/send-operation';
-import { findLast, min, sortBy } from 'lodash-es';
+import { findLast, map, min, sortBy, union } from 'lodash-es';
 import { getBackoffDelayMs } from '../core/backoff';
 import { selectIsOnline, watchReconnects } from '../core/connectivity';
 import { createMemoizedList, createTableStore, type ReadableTable } from '../core/table-store';
@@ -16,8 +16,13 @@ export interface Outbox extends Pick<ReadableTable<OutboxEntry>, 'list' | 'subsc
   cancel(entry: OutboxEntry): void;
   /** Sends `entry` without waiting for its `retryAt`. */
   retry(entry: OutboxEntry): void;
+  /** The operations that can still reach the server: those of all entries, and cancelled ones that are in flight. */
+  listUnsettledOperations(): Operation[];
   addListener(listener: (event: OutboxEvent) => void): () => void;
 }
+
+/** The device's clock can change during a wait, and a delay over 2^31 ms makes `setTimeout` fire at once. */
+const MAX_TIMER_DELAY_MS = 60_000;
 
 export function createOutbox(context: ScopeContext, sendOperation: SendOperation): Outbox {
   const table = createTableStore(context.storage, 'outbox', outboxEntrySchema);
@@ -29,16 +34,17 @@ export function createOutbox(context: ScopeContext, sendOperation: SendOperation
 
   const saveEntry = (entry: OutboxEntry): void => table.set(String(entry.sequence), entry);
   const removeEntry = (entry: OutboxEntry): void => table.remove(String(entry.sequence));
+  const listOperationsInFlight = (): Operation[] => [...attempts.values()].map((attempt) => attempt.operation);
   const emitEvent = (event: OutboxEvent): void => listeners.forEach((listener) => listener(event));
 
   function scheduleSending(delayMs: number): void {
     clearTimeout(timer);
-    if (!context.signal.aborted) timer = setTimeout(sendDueEntries, delayMs);
+    if (!context.signal.aborted) timer = setTimeout(sendDueEntries, Math.min(delayMs, MAX_TIMER_DELAY_MS));
   }
 
   function sendDueEntries(): void {
     if (!selectIsOnline(context.connectivity.getState())) return;
-    const earlierOperations = [...attempts.values()].map((attempt) => attempt.operation);
+    const earlierOperations = listOperationsInFlight();
     const retryTimes: number[] = [];
     for (const entry of list().filter(({ sequence }) => !attempts.has(sequence))) {
       if (entry.retryAt > Date.now()) retryTimes.push(entry.retryAt);
@@ -54,7 +60,8 @@ export function createOutbox(context: ScopeContext, sendOperation: SendOperation
     attempts.set(entry.sequence, { operation: entry.operation, controller });
     const failure = await sendOperation(entry.operation, controller.signal).then(() => null, toFailure);
     attempts.delete(entry.sequence);
-    if (controller.signal.aborted) scheduleSending(0);
+    // A cancelled attempt has no entry left to settle, but later entries and subscribers wait for its end.
+    if (controller.signal.aborted) invalidate();
     else settleEntry(entry, failure);
   }
 
@@ -70,7 +77,9 @@ export function createOutbox(context: ScopeContext, sendOperation: SendOperation
     }
   }
 
-  function enqueue(operation: Operation, subject: string): void {
+  function enqueue(input: Operation, subject: string): void {
+    // Parsing strips extra keys, which the rules refuse, and throws on an entry that a restart could not read.
+    const operation = operationSchema.parse(input);
     const previous = findLast(list(), (entry) => areOrderDependent(entry.operation, operation));
     const canMerge = previous?.operation.kind === operation.kind && !attempts.has(previous.sequence);
     const sequence = canMerge ? previous.sequence : ++lastSequence;
@@ -90,7 +99,7 @@ export function createOutbox(context: ScopeContext, sendOperation: SendOperation
   }
 
   table.subscribe(invalidate);
-  table.subscribe(() => scheduleSending(0));
+  subscribe(() => scheduleSending(0));
   addScopeCleanup(context, watchReconnects(context.connectivity, skipBackoff));
   addScopeCleanup(context, () => {
     clearTimeout(timer);
@@ -103,6 +112,7 @@ export function createOutbox(context: ScopeContext, sendOperation: SendOperation
     subscribe,
     enqueue,
     retry,
+    listUnsettledOperations: () => union(listOperationsInFlight(), map(list(), 'operation')),
     cancel(entry) {
       attempts.get(entry.sequence)?.controller.abort();
       removeEntry(entry);

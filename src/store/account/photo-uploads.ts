@@ -1,10 +1,8 @@
 import { uploadStoredFile } from '@/services/media-upload';
-import { getDraftDirectory } from '@/services/storage/paths';
 import { isLocalPath } from '@domain/drafts';
 import type { PlaceSubmission } from '@domain/schemas/draft';
-import { difference } from 'lodash-es';
 import { z } from 'zod';
-import { createTableStore, type ReadableTable } from '../core/table-store';
+import { createTableStore, pickReadable, type ReadableTable } from '../core/table-store';
 import type { ScopeContext } from './scope-context';
 
 /** Remembers, by place id, the URL of each local file that is uploaded, so that a retry sends only the rest. */
@@ -13,15 +11,17 @@ export interface PhotoUploads extends ReadableTable<Record<string, string>> {
   uploadPhotos(placeId: string, submission: PlaceSubmission, signal: AbortSignal): Promise<void>;
   /** Replaces the path of each uploaded file by its URL. */
   resolveUrls(placeId: string, submission: PlaceSubmission): PlaceSubmission;
-  /** Removes the local files of a place, and its uploads that `published` does not use. */
-  releaseFiles(placeId: string, published: PlaceSubmission | null): Promise<void>;
+  /** Writes a new record for `placeId`, which tells the clean-up, also after a restart, that it may have new files. */
+  trackPlace(placeId: string): void;
+  untrackPlace(placeId: string): void;
+  listTrackedPlaceIds(): string[];
 }
 
-export function listPhotoFiles({ photos }: PlaceSubmission): string[] {
+export function listPhotoFiles({ photos }: Pick<PlaceSubmission, 'photos'>): string[] {
   return photos.flatMap((photo) => [photo.url, photo.thumbnailUrl]);
 }
 
-export function createPhotoUploads({ storage, services, userId }: ScopeContext): PhotoUploads {
+export function createPhotoUploads({ storage, services, signal: scopeSignal }: ScopeContext): PhotoUploads {
   const table = createTableStore(storage, 'uploads', z.record(z.string(), z.string()));
 
   function resolveUrls(placeId: string, { content, photos }: PlaceSubmission): PlaceSubmission {
@@ -37,24 +37,19 @@ export function createPhotoUploads({ storage, services, userId }: ScopeContext):
   }
 
   return {
-    ...table,
+    ...pickReadable(table),
     resolveUrls,
     async uploadPhotos(placeId, submission, signal) {
       for (const path of listPhotoFiles(resolveUrls(placeId, submission)).filter(isLocalPath)) {
         if (signal.aborted) return;
         const url = await uploadStoredFile(services, path);
-        table.set(placeId, { ...table.get(placeId), [path]: url });
+        // An ended scope cannot store `url`, so the next sign-in uploads the file again.
+        if (scopeSignal.aborted) await services.mediaStore?.remove(url);
+        else table.set(placeId, { ...table.get(placeId), [path]: url });
       }
     },
-    async releaseFiles(placeId, published) {
-      const usedUrls = published ? listPhotoFiles(resolveUrls(placeId, published)) : [];
-      const unusedUrls = difference(Object.values(table.get(placeId) ?? {}), usedUrls);
-      table.remove(placeId);
-      // A failed removal leaves only an unreferenced file.
-      await Promise.allSettled([
-        services.fileStore.removeDirectory(getDraftDirectory(userId, placeId)),
-        ...unusedUrls.map((url) => services.mediaStore?.remove(url)),
-      ]);
-    },
+    trackPlace: (placeId) => table.set(placeId, { ...table.get(placeId) }),
+    untrackPlace: table.remove,
+    listTrackedPlaceIds: table.listIds,
   };
 }

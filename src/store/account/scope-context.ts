@@ -17,8 +17,10 @@ export interface ScopeContext {
   createId(): string;
 }
 
+/** Runs `cleanup` when the scope ends, or at once when it has ended. */
 export function addScopeCleanup({ signal }: Pick<ScopeContext, 'signal'>, cleanup: () => void): void {
-  signal.addEventListener('abort', cleanup);
+  if (signal.aborted) cleanup();
+  else signal.addEventListener('abort', cleanup);
 }
 
 /** Listens to the account's own documents until the scope ends. A guest has none. */

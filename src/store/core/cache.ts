@@ -13,7 +13,7 @@ export interface Cache<Value> extends ReadableTable<Value> {
 export interface CacheOptions<Value> {
   name: string;
   schema: z.ZodType<Value>;
-  /** Entries beyond this many are evicted, oldest write first. Retained entries do not count. */
+  /** Entries beyond this many are evicted, least recently put first. Retained entries do not count. */
   capacity: number;
   getRetainedIds?(): Set<string>;
 }
@@ -27,17 +27,23 @@ export function createCache<Value>(storage: KeyValueStorage, options: CacheOptio
   table.subscribe(invalidate);
   // The first write evicts too, or short runs of the app would never reach the interval.
   let writeCount = Infinity;
+  // `storedAt` alone would evict an entry that was just put: an unchanged one is not rewritten, and clocks get set back.
+  const putSequences = new Map<string, number>();
+  let lastSequence = 0;
 
   function evictEntries(capacity: number): void {
     const retainedIds = options.getRetainedIds?.();
     const ids = table.listIds().filter((id) => !retainedIds?.has(id));
     writeCount = 0;
     if (ids.length <= capacity) return;
-    const oldestFirst = sortBy(ids, (id) => table.get(id)?.storedAt ?? 0);
-    table.update(oldestFirst.slice(0, ids.length - capacity).map((id) => [id, undefined]));
+    const oldestFirst = sortBy(ids, [(id) => putSequences.get(id) ?? 0, (id) => table.get(id)?.storedAt ?? 0]);
+    const evictedIds = oldestFirst.slice(0, ids.length - capacity);
+    for (const id of evictedIds) putSequences.delete(id);
+    table.update(evictedIds.map((id) => [id, undefined]));
   }
 
   function putAll(entries: (readonly [string, Value])[]): void {
+    for (const [id] of entries) putSequences.set(id, ++lastSequence);
     const changedEntries = entries.filter(([id, content]) => !isEqual(table.get(id)?.content, content));
     table.update(changedEntries.map(([id, content]) => [id, { storedAt: Date.now(), content }]));
     writeCount += changedEntries.length;

@@ -19,6 +19,11 @@ export interface TableStore<Value> extends ReadableTable<Value> {
   update(changes: (readonly [string, Value | undefined])[]): void;
 }
 
+/** Returns `table` without its write methods. */
+export function pickReadable<Value>({ get, list, subscribe }: ReadableTable<Value>): ReadableTable<Value> {
+  return { get, list, subscribe };
+}
+
 type MemoizedList<Value> = Pick<ReadableTable<Value>, 'list' | 'subscribe'> & { invalidate(): void };
 
 /** `computeList` runs at the first `list()` after each `invalidate()`, so a write costs nothing while nobody lists. */
