@@ -5,6 +5,9 @@ import { interruptAfterCommits } from './support/firestore-spies';
 import { expectCellsToMatchPlaces, expectCountsToMatchRecount } from './support/recount';
 import { createProjectWithPlace, type TestProject } from './support/test-project';
 
+// Each test makes thousands of requests, which can exceed the default timeout on a busy machine.
+jest.setTimeout(300_000);
+
 async function createFollows({ context: { firestore } }: TestProject, followeeId: string, followerCount: number) {
   for (const followerIds of chunk(times(followerCount, String), 500)) {
     const batch = firestore.batch();

@@ -25,10 +25,9 @@ export function createMediaUrl(): string {
 
 /** Deletes every document and every sign-in of the project. */
 export async function clearDatabase(projectId: string = PROJECT_ID): Promise<void> {
-  const { FIRESTORE_EMULATOR_HOST, FIREBASE_AUTH_EMULATOR_HOST } = process.env;
   const urls = [
-    `http://${FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-    `http://${FIREBASE_AUTH_EMULATOR_HOST}/emulator/v1/projects/${projectId}/accounts`,
+    `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
+    `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/emulator/v1/projects/${projectId}/accounts`,
   ];
   for (const url of urls) {
     const response = await fetch(url, { method: 'DELETE' });

@@ -5,8 +5,7 @@ import type { Context } from '../context';
 import { WritePlan } from './write-plan';
 
 const MAX_ATTEMPTS = 100;
-const BASE_BACKOFF_MS = 25;
-const MAX_BACKOFF_MS = 3000;
+const MAX_BACKOFF_MS = 5000;
 
 const CONFLICT_CODES: unknown[] = [
   GrpcStatus.ABORTED,
@@ -23,6 +22,7 @@ export async function repeatUntilStable(writeDifferences: () => Promise<string[]
   const allWrittenPaths: string[] = [];
   let lastConflict: unknown;
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+    const startedAt = performance.now();
     try {
       const writtenPaths = await writeDifferences();
       if (writtenPaths.length === 0) return allWrittenPaths;
@@ -30,7 +30,9 @@ export async function repeatUntilStable(writeDifferences: () => Promise<string[]
     } catch (error) {
       if (!CONFLICT_CODES.includes(get(error, 'code'))) throw error;
       lastConflict = error;
-      await sleep(random(Math.min(MAX_BACKOFF_MS, BASE_BACKOFF_MS * 2 ** attempt)));
+      // Attempts conflict while they overlap, so the backoff scales with the duration of an attempt.
+      const backoffMs = (performance.now() - startedAt) * 2 ** (attempt + 1);
+      await sleep(random(Math.min(backoffMs, MAX_BACKOFF_MS)));
     }
   }
   throw new Error(`Documents still differ after ${MAX_ATTEMPTS} attempts.`, { cause: lastConflict });
