@@ -55,7 +55,6 @@ export function createFeed(context: ScopeContext): Feed {
   async function loadNextPage(): Promise<void> {
     const { fetchNext, nextPageStatus } = state.getState();
     if (!fetchNext || nextPageStatus === 'loading') return;
-    hasLaterPages = true;
     state.setState({ nextPageStatus: 'loading' });
     const page = await fetchNext().catch(() => null);
     if (!page) return state.setState({ nextPageStatus: 'failed' });
@@ -64,6 +63,7 @@ export function createFeed(context: ScopeContext): Feed {
       state.setState({ nextPageStatus: 'idle' });
       return loadNextPage();
     }
+    hasLaterPages = true;
     const items = uniqBy([...state.getState().items, ...page.items], 'id');
     state.setState({ items, fetchNext: page.fetchNext, nextPageStatus: 'idle' });
   }

@@ -1,0 +1,67 @@
+import fc from 'fast-check';
+import { map, sortBy, times } from 'lodash-es';
+import { createNearbyPinsArbitrary } from '../test/support/nearby-pins-arbitrary';
+import { readAllPages } from '../test/support/read-all-pages';
+import { containsPoint } from './geo/bounds';
+import type { GeohashRange } from './geo/geohash-ranges';
+import { encodeGeohash, getDistanceMeters, type LatLng } from './geo/point';
+import { NEARBY_RADIUS_METERS, PAGE_SIZE } from './limits';
+import { fetchNearbyPage, getCircleBounds } from './nearby';
+
+const LISBON = { lat: 38.71, lng: -9.14 };
+const townArbitrary = createNearbyPinsArbitrary([0, 0.001, 0.01, 0.06], 120);
+const PARAMETERS = { seed: 1, numRuns: 300 };
+
+function createRangeReader<Item extends LatLng>(items: Item[]) {
+  const geohashes = items.map(encodeGeohash);
+  return jest.fn(async ({ start, end }: GeohashRange) =>
+    items.filter((_, index) => geohashes[index] >= start && geohashes[index] < end),
+  );
+}
+
+test('the pages hold each place within 5 km once, nearest first', async () => {
+  const property = fc.asyncProperty(townArbitrary, async ({ center, pins }) => {
+    const getDistance = (point: LatLng) => getDistanceMeters(center, point);
+    const expectedPins = pins.filter((pin) => getDistance(pin) <= NEARBY_RADIUS_METERS);
+    const items = (await readAllPages(await fetchNearbyPage(center, createRangeReader(pins)))).flat();
+    expect(map(items, 'id').sort()).toEqual(map(expectedPins, 'id').sort());
+    expect(items.map(getDistance)).toEqual(sortBy(items.map(getDistance)));
+  });
+  await fc.assert(property, PARAMETERS);
+});
+
+test('no geohash is read twice', async () => {
+  const property = fc.asyncProperty(townArbitrary, async ({ center, pins }) => {
+    const readRange = createRangeReader(pins);
+    await readAllPages(await fetchNearbyPage(center, readRange));
+    const ranges = sortBy(readRange.mock.calls.flat(), 'start');
+    expect(ranges.filter((range, index) => index > 0 && range.start < ranges[index - 1].end)).toEqual([]);
+  });
+  await fc.assert(property, PARAMETERS);
+});
+
+test('a first page that fills nearby reads no distant place', async () => {
+  const distantPlace = { ...LISBON, lat: LISBON.lat + 0.02 };
+  const readRange = createRangeReader([...times(PAGE_SIZE, () => ({ ...LISBON })), distantPlace]);
+  const { items } = await fetchNearbyPage(LISBON, readRange);
+  expect(items).toHaveLength(PAGE_SIZE);
+  expect((await Promise.all(map(readRange.mock.results, 'value'))).flat()).not.toContain(distantPlace);
+});
+
+test('a page that failed can be fetched again', async () => {
+  const distantPlace = { ...LISBON, lat: LISBON.lat + 0.02 };
+  const readRange = createRangeReader([...times(PAGE_SIZE, () => ({ ...LISBON })), distantPlace]);
+  const { fetchNext } = await fetchNearbyPage(LISBON, readRange);
+  readRange.mockRejectedValueOnce(new Error('offline'));
+  await expect(fetchNext()).rejects.toThrow('offline');
+  expect((await fetchNext()).items).toEqual([distantPlace]);
+});
+
+test('getCircleBounds contains every point of the circle', () => {
+  const property = fc.property(townArbitrary, ({ center, pins }) => {
+    const bounds = getCircleBounds(center, NEARBY_RADIUS_METERS);
+    const pinsInCircle = pins.filter((pin) => getDistanceMeters(center, pin) <= NEARBY_RADIUS_METERS);
+    expect(pinsInCircle.filter((pin) => !containsPoint(bounds, pin))).toEqual([]);
+  });
+  fc.assert(property, PARAMETERS);
+});
