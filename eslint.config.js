@@ -25,9 +25,11 @@ const QUERY_CONSTRAINTS = {
 };
 
 module.exports = defineConfig([
-  { ignores: ['.build/', '.dev-data/', '**/.expo/', 'functions/lib/', '**/expo-env.d.ts'] },
+  { ignores: ['.build/', '.dev-data/', 'tmp/', '**/.expo/', 'functions/lib/', '**/expo-env.d.ts'] },
   expoConfig,
   { settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } } },
+  // fast-check, dayjs and express document the use of members of their default export.
+  { rules: { 'import/no-named-as-default-member': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -23,6 +23,9 @@ export const TEXT_LIMITS = {
   mediaUrl: { min: 1, max: 500 },
 } as const satisfies Record<string, LengthRange>;
 
+/** Input longer than this, in UTF-16 code units, is refused before it is normalized, stored or laid out. */
+export const MAX_RAW_TEXT_LENGTH = 20_000;
+
 export const MAX_TAGS = 5;
 export const MAX_PHOTOS = 5;
 export const MAX_PLACES_PER_DAY = 20;

@@ -88,7 +88,7 @@ export const SIZE = {
   card: 440,
 };
 export const ICON_SIZE = { xs: 14, sm: 16, md: 20, lg: 24, xl: 32 };
-export const AVATAR_SIZE = { sm: 32, md: 44, lg: 76 };
+export const AVATAR_SIZE = { sm: 36, md: 44, lg: 76 };
 export const SHADOW = { floating: '0 2px 10px rgba(0, 0, 0, 0.16)', card: '0 1px 3px rgba(0, 0, 0, 0.07)' };
 
 const bodyFont = createFont({

@@ -2,6 +2,7 @@ import type { Services } from '@/services/contracts/services';
 import { browserLocalPersistence } from 'firebase/auth';
 import { createBrowserMapView } from '../map/browser-map-view';
 import { createHttpMediaStore } from '../media/http-media-store';
+import './browser.css';
 import { createCommonServices, locateDevMachine } from './common-services';
 import { indexedDbFileStore } from './indexed-db-file-store';
 

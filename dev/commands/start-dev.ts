@@ -1,4 +1,4 @@
-import { execa } from 'execa';
+import execa from 'execa';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';

@@ -58,6 +58,8 @@ export class MapController {
   }
 
   moveCamera(camera: Camera, durationMs: number): void {
+    // The container may have been hidden until this render, and its resize observer has not fired yet.
+    this.map.resize();
     const target = { ...camera, zoom: Math.min(camera.zoom, ZOOM_LEVELS.max) };
     this.animation = { target, endTime: performance.now() + durationMs };
     this.map.easeTo({ ...toMapLibreCamera(target, this.padding), duration: durationMs });

@@ -8,7 +8,7 @@ import firebaseConfig from '../../firebase.json';
 import { getFunctionsBuildOptions } from '../../scripts/functions-build-options';
 import { PROJECT_ID } from '../ports';
 import type { AddCleanup } from './command';
-import { BUILD_DIRECTORY, LOOPBACK_HOST, ROOT_DIRECTORY } from './environment';
+import { LOOPBACK_HOST, ROOT_DIRECTORY } from './environment';
 import { assertEmulatorsInstalled, assertPortsFree, SetupError } from './prerequisites';
 
 export interface EmulatorOptions {
@@ -57,7 +57,8 @@ export async function startEmulators(options: EmulatorOptions, addCleanup: AddCl
   const config = createConfig(options);
   await assertPortsFree(config.ports);
   console.log('Starting the Firebase emulators…');
-  const directory = path.join(BUILD_DIRECTORY, `emulators-${options.portOffset}`);
+  // The CLI does not reload functions from a path that contains a dot directory.
+  const directory = path.join(ROOT_DIRECTORY, 'tmp', `emulators-${options.portOffset}`);
   await prepareProject(directory, config.json, addCleanup);
 
   const args = ['emulators:start', '--only', APP_EMULATORS.join(','), '--project', PROJECT_ID];

@@ -21,6 +21,10 @@ export function configureEnvironment(portOffset: number): void {
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
     METADATA_SERVER_DETECTION: 'none',
+    // The emulator starts one process per concurrent event, by default up to 50.
+    FUNCTIONS_EMULATOR_PARALLEL: '4',
+    // In seconds. The default of 10 is too short on a busy machine.
+    FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     NO_UPDATE_NOTIFIER: '1',
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',

@@ -1,4 +1,4 @@
-import { execa } from 'execa';
+import execa from 'execa';
 import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { BUILD_DIRECTORY } from './environment';

@@ -1,4 +1,4 @@
-import { execa } from 'execa';
+import execa from 'execa';
 import express from 'express';
 import path from 'node:path';
 import { getPorts } from '../ports';

@@ -15,7 +15,16 @@ export interface ViewportSize {
 
 const TILE_SIZE = 256;
 
-export const ZOOM_LEVELS = { world: 2, region: 8, town: 12, district: 14, street: 16, building: 18, max: 20 } as const;
+export const ZOOM_LEVELS = {
+  world: 2,
+  country: 5,
+  region: 8,
+  town: 12,
+  district: 14,
+  street: 16,
+  building: 18,
+  max: 20,
+} as const;
 
 export function getCameraBounds(camera: Camera, size: ViewportSize): Bounds {
   const worldSize = TILE_SIZE * 2 ** camera.zoom;

@@ -1,9 +1,6 @@
 import { z } from 'zod';
-import { type LengthRange, MAX_LATITUDE, TEXT_LIMITS } from '../limits';
+import { type LengthRange, MAX_LATITUDE, MAX_RAW_TEXT_LENGTH, TEXT_LIMITS } from '../limits';
 import { countCodePoints, normalizeLine, normalizeParagraphs } from '../text/normalize';
-
-/** Raw input longer than this is refused before it is normalized. */
-const MAX_RAW_TEXT_LENGTH = 20_000;
 
 type TextSchema = z.ZodType<string, string>;
 

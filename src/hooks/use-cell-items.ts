@@ -1,4 +1,5 @@
 import { type Caches, selectPublishedPlaces } from '@/store/account/caches';
+import type { CellSubscriptions } from '@/store/account/cell-subscriptions';
 import type { Bounds } from '@domain/geo/bounds';
 import { decodeCell } from '@domain/map/cell-codec';
 import { type Cell, listAncestorCellIds, listViewCellIds } from '@domain/map/cells';
@@ -44,11 +45,15 @@ function listOfflineItems(
   return mergeOfflineItems(availableItems, listDeviceItems(caches, filter));
 }
 
-/** Listens to the map cells that cover `bounds`. Changing `filter` reads nothing. */
-export function useCellItems(bounds: Bounds, filter: PlaceFilter, isEnabled: boolean): MapItems {
-  const { cellSubscriptions, caches } = useScope();
+/** Listens to the map cells that cover `bounds`, or to none when it is null. Changing `filter` reads nothing. */
+export function useCellItems(
+  cellSubscriptions: CellSubscriptions,
+  bounds: Bounds | null,
+  filter: PlaceFilter,
+): MapItems {
+  const { caches } = useScope();
   const isOnline = useIsOnline();
-  const viewKey = isEnabled ? listViewCellIds(bounds).join() : '';
+  const viewKey = bounds ? listViewCellIds(bounds).join() : '';
   const cellIds = useMemo(() => viewKey.split(',').filter(Boolean), [viewKey]);
 
   useEffect(() => cellSubscriptions.watchCells(cellIds), [cellSubscriptions, cellIds]);

@@ -46,9 +46,10 @@ function useFollowedItems(bounds: Bounds, filter: MapFilter): Omit<MapContent, '
 
 /** The unclustered content of the main map for `bounds`. */
 export function useMapItems(bounds: Bounds, filter: MapFilter): MapContent {
-  const cellItems = useCellItems(bounds, filter, !filter.isFollowingOnly);
+  const { cellSubscriptions, ownPlaceChanges } = useScope();
+  const cellItems = useCellItems(cellSubscriptions, filter.isFollowingOnly ? null : bounds, filter);
   const followedItems = useFollowedItems(bounds, filter);
-  const changes = useRecords(useScope().ownPlaceChanges);
+  const changes = useRecords(ownPlaceChanges);
   const blockedIds = useBlockedIds();
   if (filter.isFollowingOnly) return { ...followedItems, ownPins: [] };
 

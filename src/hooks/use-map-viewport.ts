@@ -23,9 +23,10 @@ export function getFitSize({ width, height }: ViewportSize): ViewportSize {
   return { width: width * 0.7, height: height * 0.4 };
 }
 
-/** The camera of a map that is at most as large as the window. */
-export function useMapViewport(initialCamera: Camera): MapViewport {
-  const { width, height } = useWindowDimensions();
+/** The camera of a map of `size`, which defaults to the window's. */
+export function useMapViewport(initialCamera: Camera, size?: ViewportSize): MapViewport {
+  const windowSize = useWindowDimensions();
+  const { width, height } = size ?? windowSize;
   const durationMs = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
   const [mapHandle, setMapHandle] = useState<MapViewHandle | null>(null);
   const [camera, setCamera] = useState(initialCamera);

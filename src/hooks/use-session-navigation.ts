@@ -1,4 +1,3 @@
-import { openTab } from '@/lib/navigation';
 import { dismissToasts } from '@/lib/toast';
 import { GUEST_ID } from '@/store/account/scope-context';
 import { useSignInRequest } from '@/store/use-sign-in-request';
@@ -8,7 +7,8 @@ import { useStore } from 'zustand';
 import { useScope } from './use-scope';
 
 function resetNavigation(): void {
-  openTab('/');
+  if (router.canDismiss()) router.dismissAll();
+  router.replace('/');
   if (!useSignInRequest.getState().isSwitchingAccount) return;
   useSignInRequest.setState({ isSwitchingAccount: false });
   router.push('/sign-in');

@@ -1,7 +1,9 @@
 import type { LatLng } from '@domain/geo/point';
 import type { Place } from '@domain/schemas/place';
+import { truncateCodePoints } from '@domain/text/normalize';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
+import { compact } from 'lodash-es';
 
 dayjs.extend(relativeTime);
 
@@ -11,6 +13,7 @@ const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;
 /** Regions that signpost distances in miles. */
 const IMPERIAL_REGIONS = ['US', 'GB', 'LR', 'MM'];
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08FF]/;
 const COMPASS_POINTS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'];
 
 const numberFormat = new Intl.NumberFormat('en', { maximumFractionDigits: 1 });
@@ -70,6 +73,19 @@ export function formatTown({ city, isNearCity }: Pick<Place, 'city' | 'isNearCit
   return isNearCity && city ? `near ${city}` : city;
 }
 
+/** Wraps right-to-left `text` in Unicode isolates, so that it does not reorder the text around it. */
+function isolateDirection(text: string): string {
+  return RIGHT_TO_LEFT_CHARACTER.test(text) ? `\u2068${text}\u2069` : text;
+}
+
 export function joinDetails(details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
+  return compact(details).map(isolateDirection).join(' · ');
+}
+
+export function formatInitials(name: string): string {
+  const words = name.split(' ').slice(0, 2);
+  return words
+    .map((word) => truncateCodePoints(word, 1))
+    .join('')
+    .toUpperCase();
 }

@@ -9,16 +9,16 @@ export function goBack(): void {
 }
 
 export function openPlace(placeId: string): void {
-  router.push(`/place/${placeId}`);
+  router.navigate(`/place/${placeId}`);
 }
 
 export function openProfile(handle: string): void {
-  router.push(`/user/${handle}`);
+  router.navigate(`/user/${handle}`);
 }
 
 export function openTab(path: '/' | '/saved?view=offline'): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.replace(path);
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.replace(path);
 }
 
 export function getKeepOfflinePath({ lat, lng, zoom }: Camera): string {

@@ -60,7 +60,7 @@ export function ProfileStep(): ReactNode {
             isChecked={acceptsRules}
             onPress={() => setAcceptsRules(!acceptsRules)}
           />
-          <Row role="link" title="Read them in full" onPress={() => router.push('/settings/rules')} />
+          <Row role="link" title="Read them in full" onPress={() => router.navigate('/settings/rules')} />
         </RowGroup>
       </Field>
       <SubmitButton control={form.control} label="Finish" onPress={submit} />

@@ -1,11 +1,12 @@
 import { performIntent } from '@/hooks/use-account-action';
 import { useScope } from '@/hooks/use-scope';
 import { goBack } from '@/lib/navigation';
+import { showInfo } from '@/lib/toast';
 import type { AccountScope } from '@/store/account/account-scope';
 import { GUEST_ID } from '@/store/account/scope-context';
 import { EMPTY_SIGN_IN_REQUEST, useSignInRequest } from '@/store/use-sign-in-request';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { Screen } from '../ui/screen';
 import { ScrollContent } from '../ui/scroll-content';
@@ -28,9 +29,13 @@ export function SignInScreen(): ReactNode {
   const isProfileMissing = useStore(scope.profile, (state) => state.isMissing);
   const isGuest = scope.userId === GUEST_ID;
 
+  // A link that is opened while someone is signed in may belong to another account.
+  const [isLinkUnused] = useState(hasProfile && oobCode !== undefined);
+
   useEffect(() => {
+    if (isLinkUnused) showInfo('You’re already signed in. To use this link, sign out in Settings and open it again.');
     if (hasProfile) finishSignIn(scope);
-  }, [hasProfile, scope]);
+  }, [hasProfile, isLinkUnused, scope]);
 
   return (
     <Screen title={null}>

@@ -46,6 +46,7 @@ export function FeedScreen(): ReactNode {
               icon="users"
               title={emptyTitle}
               message="Follow locals and travellers, and their places appear here."
+              action={{ label: 'Search for people', onPress: () => router.navigate('/people') }}
             />
           }
           bottomInset={bottomInset}

@@ -32,7 +32,9 @@ export function ListButtons({ camera }: { camera: Camera }): ReactNode {
           variant="plain"
           icon="list"
           label="List this area"
-          onPress={() => mapSelection.setState({ list: { kind: 'area', center: pickLatLng(camera) } })}
+          onPress={() =>
+            mapSelection.setState({ list: { kind: 'area', center: pickLatLng(camera) }, requestedCamera: camera })
+          }
         />
       </Frost>
     </XStack>

@@ -21,7 +21,7 @@ import { MapListSheet } from './map-list-sheet';
 import { MapPrompt } from './map-prompt';
 import { MapSideButtons } from './map-side-buttons';
 import { LIST_SHEET_DETENTS } from './place-list-sheet';
-import { PreviewCard } from './preview-card';
+import { PreviewCard, usePreviewCardHeight } from './preview-card';
 import { SearchPill } from './search-pill';
 import { TipBubble } from './tip-bubble';
 import { usePlaceMarkers } from './use-place-markers';
@@ -35,6 +35,7 @@ export function MapScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const tabBarInset = useTabBarInset();
   const sheetHeight = Math.round(useWindowDimensions().height * LIST_SHEET_DETENTS[0]);
+  const cardHeight = usePreviewCardHeight();
   const viewport = useMainViewport();
   const content = useMapItems(viewport.bounds, filter);
 
@@ -48,16 +49,22 @@ export function MapScreen(): ReactNode {
     items: content.items,
     standalonePins: selectedId && selectedPlace ? [...content.ownPins, createPin(selectedPlace)] : content.ownPins,
     selectedId,
-    onSelectPlace: (id) => mapSelection.setState({ placeId: id, list: null }),
+    onSelectPin: ({ id, lat, lng }) =>
+      mapSelection.setState({ placeId: id, list: null, requestedCamera: { ...viewport.camera, lat, lng } }),
     onOpenSpot: (bounds) => mapSelection.setState({ placeId: null, list: { kind: 'spot', bounds } }),
   });
+
+  const bottomControlsHeight = tabBarInset + (selectedId ? cardHeight + SPACE.xl : 0);
 
   return (
     <View flex={1} bg="$background">
       <MapCanvas
         viewport={viewport}
         markers={markers}
-        padding={{ top: insets.top + TOP_CONTROLS_HEIGHT, bottom: list ? sheetHeight + insets.bottom : tabBarInset }}
+        padding={{
+          top: insets.top + TOP_CONTROLS_HEIGHT,
+          bottom: list ? sheetHeight + insets.bottom : bottomControlsHeight,
+        }}
         onPress={clearSelection}
       />
       <View position="absolute" t={insets.top + SPACE.md} l={insets.left} r={insets.right} pointerEvents="box-none">
@@ -67,7 +74,7 @@ export function MapScreen(): ReactNode {
           <OfflineBanner />
           <XStack px="$md" gap="$md" items="flex-start" pointerEvents="box-none">
             <View flex={1} pointerEvents="box-none">
-              <TipBubble />
+              <TipBubble isHidden={selectedId !== null || list !== null} />
             </View>
             <MapSideButtons viewport={viewport} items={content.items} />
           </XStack>
@@ -76,7 +83,7 @@ export function MapScreen(): ReactNode {
       {!list && (
         <YStack
           position="absolute"
-          b={tabBarInset + SIZE.mapLogo}
+          b={tabBarInset + (selectedId ? SPACE.md : SIZE.mapLogo)}
           l="$md"
           r="$md"
           gap="$sm"

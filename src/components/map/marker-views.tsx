@@ -65,18 +65,29 @@ export function PhotoMarker({ pin, isSelected, onDisplay }: PhotoMarkerProps): R
   );
 }
 
-/** A cluster's count, or the number of a stop on a walk. */
-export function NumberMarker({ value, isDone = false }: { value: number; isDone?: boolean }): ReactNode {
+function MarkerNumber({ value }: { value: number }): ReactNode {
   return (
-    <TouchArea bg={isDone ? 'transparent' : '$clusterHalo'}>
-      <Disc minW={MARKER_SIZE.cluster} height={MARKER_SIZE.cluster} px="$xs" bg={isDone ? '$scrim' : '$cluster'}>
-        {isDone ? (
-          <Icon name="check" size="sm" color="white" />
-        ) : (
-          <Text fontWeight="700" color="$white" px="$xxs" maxFontSizeMultiplier={1}>
-            {formatNumber(value)}
-          </Text>
-        )}
+    <Text fontWeight="700" color="$white" maxFontSizeMultiplier={1}>
+      {formatNumber(value)}
+    </Text>
+  );
+}
+
+export function ClusterMarker({ count }: { count: number }): ReactNode {
+  return (
+    <TouchArea bg="$clusterHalo">
+      <Disc minW={MARKER_SIZE.cluster} height={MARKER_SIZE.cluster} px="$xs" bg="$cluster">
+        <MarkerNumber value={count} />
+      </Disc>
+    </TouchArea>
+  );
+}
+
+export function StopMarker({ stopNumber, isDone }: { stopNumber: number; isDone: boolean }): ReactNode {
+  return (
+    <TouchArea>
+      <Disc width={MARKER_SIZE.dot} height={MARKER_SIZE.dot} bg={isDone ? '$scrim' : '$cluster'}>
+        {isDone ? <Icon name="check" size="sm" color="white" /> : <MarkerNumber value={stopNumber} />}
       </Disc>
     </TouchArea>
   );

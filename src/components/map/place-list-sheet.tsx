@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View, XStack } from 'tamagui';
+import { XStack } from 'tamagui';
 import { IconButton } from '../ui/icon-button';
 import { Sheet } from '../ui/sheet';
 import { Heading, Text } from '../ui/text';
@@ -26,6 +26,8 @@ export function PlaceListSheet({ isOpen, title, caption, onClose, children }: Pl
       detents={LIST_SHEET_DETENTS}
       dimmed={false}
       scrollable
+      style={{ height: '100%' }}
+      accessibilityOptions={{ paneTitle: title }}
       header={
         <XStack items="center" gap="$sm" pt="$lg" pl="$lg" pr="$xs">
           <Heading flex={1} numberOfLines={1}>
@@ -36,7 +38,7 @@ export function PlaceListSheet({ isOpen, title, caption, onClose, children }: Pl
         </XStack>
       }
     >
-      <View flex={1}>{children}</View>
+      {children}
     </Sheet>
   );
 }

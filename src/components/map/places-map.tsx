@@ -36,7 +36,7 @@ export function PlacesMap({ places }: { places: Place[] }): ReactNode {
     items: pins.map(createPinItem),
     standalonePins: pins.filter((pin) => pin.id === selectedId),
     selectedId,
-    onSelectPlace: selectPlace,
+    onSelectPin: (pin) => selectPlace(pin.id),
     onOpenSpot: setSpot,
   });
 

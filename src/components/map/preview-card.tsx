@@ -1,16 +1,30 @@
 import { usePlace } from '@/hooks/use-place';
 import { describeFailure } from '@/lib/failure-messages';
-import { SHADOW } from '@/tamagui.config';
+import { SHADOW, SIZE } from '@/tamagui.config';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { View } from 'tamagui';
 import { PlaceCard } from '../place/place-card';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { SkeletonCard } from '../ui/skeleton';
 
+const MAX_PHOTO_HEIGHT_FRACTION = 0.23;
+
+function usePhotoHeight(): number {
+  const { width, height } = useWindowDimensions();
+  return Math.round(Math.min((Math.min(width, SIZE.card) * 9) / 16, height * MAX_PHOTO_HEIGHT_FRACTION));
+}
+
+/** The height of a card with a one-line title, known before it is drawn. */
+export function usePreviewCardHeight(): number {
+  return usePhotoHeight() + SIZE.placeRow;
+}
+
 function PreviewContent({ placeId }: { placeId: string }): ReactNode {
   const { value: place, error, retry } = usePlace(placeId, 'live');
-  if (place) return <PlaceCard place={place} storyLineCount={1} />;
+  const photoHeight = usePhotoHeight();
+  if (place) return <PlaceCard place={place} storyLineCount={1} photoHeight={photoHeight} />;
   if (place === null) return <Notice message="No longer available" />;
   if (!error) return <SkeletonCard />;
   return (

@@ -1,7 +1,7 @@
 import { advanceTip, dismissTip, useTipState } from '@/store/use-tip-state';
 import { SHADOW } from '@/tamagui.config';
-import { useFocusEffect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { XStack } from 'tamagui';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
@@ -19,10 +19,15 @@ const TIPS: { icon: IconName; text: string }[] = [
 ];
 
 /** Shows the next tip each time the map gains focus. */
-export function TipBubble(): ReactNode {
+export function TipBubble({ isHidden }: { isHidden: boolean }): ReactNode {
   const tip = useTipState((state) => (state.dismissedAt === null ? TIPS[state.lastTipIndex] : undefined));
-  useFocusEffect(advanceTip);
-  if (!tip) return null;
+  const isFocused = useIsFocused();
+  // Coming back to an open card or list is no new visit, and its tip would go unseen.
+  const startVisit = useEffectEvent(() => !isHidden && advanceTip());
+  useEffect(() => {
+    if (isFocused) startVisit();
+  }, [isFocused]);
+  if (!tip || isHidden) return null;
   return (
     <XStack
       role="note"

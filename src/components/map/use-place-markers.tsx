@@ -7,7 +7,7 @@ import { clusterMapItems } from '@domain/map/clustering';
 import { isSingleSpot, type MapItem } from '@domain/map/map-items';
 import type { Pin } from '@domain/map/pin';
 import { uniqBy } from 'lodash-es';
-import { DotMarker, NumberMarker, PhotoMarker } from './marker-views';
+import { ClusterMarker, DotMarker, PhotoMarker } from './marker-views';
 
 interface PlaceMarkerOptions {
   viewport: MapViewport;
@@ -15,7 +15,7 @@ interface PlaceMarkerOptions {
   /** Drawn on top and never merged into a cluster. */
   standalonePins: Pin[];
   selectedId: string | null;
-  onSelectPlace(placeId: string): void;
+  onSelectPin(pin: Pin): void;
   /** Called for a cluster that zooming cannot split. */
   onOpenSpot(bounds: Bounds): void;
 }
@@ -24,7 +24,7 @@ const MIN_PHOTO_ZOOM = 15;
 const Z_INDEX = { pin: 1, cluster: 2, standalone: 3, selected: 4 };
 
 export function usePlaceMarkers(options: PlaceMarkerOptions): MapMarker[] {
-  const { viewport, items, standalonePins, selectedId, onSelectPlace, onOpenSpot } = options;
+  const { viewport, items, standalonePins, selectedId, onSelectPin, onOpenSpot } = options;
   const { bounds, camera } = viewport;
 
   function createPinMarker(pin: Pin, zIndex: number): MapMarker {
@@ -42,7 +42,7 @@ export function usePlaceMarkers(options: PlaceMarkerOptions): MapMarker[] {
         ) : (
           <DotMarker pin={pin} />
         ),
-      onPress: () => onSelectPlace(pin.id),
+      onPress: () => onSelectPin(pin),
     };
   }
 
@@ -53,7 +53,7 @@ export function usePlaceMarkers(options: PlaceMarkerOptions): MapMarker[] {
       lng: cluster.lng,
       accessibilityLabel: formatCount(cluster.count, 'place'),
       zIndex: Z_INDEX.cluster,
-      renderContent: () => <NumberMarker value={cluster.count} />,
+      renderContent: () => <ClusterMarker count={cluster.count} />,
       onPress: () => (isSingleSpot(cluster.bounds) ? onOpenSpot(cluster.bounds) : viewport.zoomInto(cluster.bounds)),
     };
   }

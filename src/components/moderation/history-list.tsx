@@ -22,7 +22,7 @@ function HistoryRow({ entry, isLatest }: { entry: ModerationLogEntry; isLatest: 
   const { runAction, isRunning } = useModerationAction(entry);
   const inverseAction = isLatest && INVERSE_ACTIONS[entry.action];
   return (
-    <Card>
+    <Card testID="history-entry">
       <Row
         title={`${ACTION_RESULT_LABELS[entry.action]}: ${appliesToOwner(entry) ? `@${entry.ownerHandle}` : entry.title}`}
         description={joinDetails([

@@ -17,6 +17,7 @@ import { Screen } from '../ui/screen';
 import { ScrollContent } from '../ui/scroll-content';
 import { SubmitButton } from '../ui/submit-button';
 import { TextField } from '../ui/text-field';
+import { useDiscardGuard } from '../ui/use-discard-guard';
 
 const TITLES = { place: 'Report this place', user: 'Report this person', note: 'Report this note' };
 
@@ -28,6 +29,7 @@ export function ReportScreen(): ReactNode {
     field: { value: selectedReason, onChange: selectReason },
     fieldState: { error: reasonError },
   } = useController({ control: form.control, name: 'reason' });
+  useDiscardGuard(form.control);
   const submit = useSubmit(form, (content) => {
     if (!target) return;
     reportTarget(scope, target, content);

@@ -9,19 +9,19 @@ import { getTownIndex } from '@/services/towns';
 import { assertOnline } from '@/store/core/connectivity';
 import { MAX_OFFLINE_AREA_PLACES } from '@domain/limits';
 import { latLngSchema } from '@domain/schemas/fields';
-import { ZOOM_LEVELS } from '@domain/geo/camera';
+import { type ViewportSize, ZOOM_LEVELS } from '@domain/geo/camera';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { mapValues, upperFirst } from 'lodash-es';
 import { type ReactNode, useState } from 'react';
 import { View } from 'tamagui';
 import { z } from 'zod';
-import { MapCanvas } from '../map/map-canvas';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { Screen } from '../ui/screen';
 import { BottomBar } from '../ui/scroll-content';
 import { Heading, Text } from '../ui/text';
+import { AreaPreviewMap } from './area-preview-map';
 
 /** A typical small cover plus the stored record. */
 const ESTIMATED_BYTES_PER_PLACE = 45_000;
@@ -32,7 +32,8 @@ export function KeepOfflineScreen(): ReactNode {
   const { services, offlineAreas, connectivity, userId } = useScope();
   const linkedCamera = linkedCameraSchema.safeParse(mapValues(useLocalSearchParams(), Number)).data;
   const lastCamera = useLastCamera();
-  const viewport = useMapViewport(linkedCamera ?? lastCamera);
+  const [mapSize, setMapSize] = useState<ViewportSize>();
+  const viewport = useMapViewport(linkedCamera ?? lastCamera, mapSize);
   const { bounds, camera } = viewport;
   const [hasStarted, setHasStarted] = useState(false);
   const {
@@ -63,8 +64,16 @@ export function KeepOfflineScreen(): ReactNode {
 
   return (
     <Screen title="Keep this area offline">
-      <View flex={1} mx="$md" rounded="$lg" overflow="hidden" borderWidth={2} borderColor="$accent">
-        <MapCanvas viewport={viewport} />
+      <View
+        flex={1}
+        mx="$md"
+        rounded="$lg"
+        overflow="hidden"
+        borderWidth={2}
+        borderColor="$accent"
+        onLayout={({ nativeEvent }) => setMapSize(nativeEvent.layout)}
+      >
+        <AreaPreviewMap viewport={viewport} />
       </View>
       <BottomBar pt="$md">
         <Heading aria-live="polite">{describeArea()}</Heading>

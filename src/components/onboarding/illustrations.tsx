@@ -113,3 +113,19 @@ export function SharingIllustration(): ReactNode {
     </Scene>
   );
 }
+
+export function LocationIllustration(): ReactNode {
+  return (
+    <Scene background={INK.sky}>
+      <Path d="M0 0h104l-14 108-90-12Z" fill={INK.leaf} />
+      <Path d="M0 96l320 44M0 206l320 44M104 0L62 320M236 0l-42 320" stroke={INK.paper} strokeWidth={16} />
+      <Path d="M130 320c40-50 110-20 190-110v110Z" fill={INK.sea} />
+      <Circle cx={156} cy={168} r={104} fill={INK.accent} opacity={0.12} />
+      <Circle cx={156} cy={168} r={54} fill={INK.accent} opacity={0.16} />
+      <Circle cx={156} cy={168} r={13} fill={INK.position} stroke={INK.white} strokeWidth={4} />
+      <Pin x={88} y={128} color={INK.nature} />
+      <Pin x={226} y={134} color={INK.cafe_bar} />
+      <Pin x={116} y={256} color={INK.story_spot} />
+    </Scene>
+  );
+}

@@ -2,11 +2,11 @@ import { SIZE, SPACE } from '@/tamagui.config';
 import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { View, XStack, YStack } from 'tamagui';
+import { View, XStack } from 'tamagui';
 import { Button } from '../ui/button';
-import { Intro } from '../ui/intro';
 import { Screen } from '../ui/screen';
 import { BottomBar } from '../ui/scroll-content';
+import { IllustratedCard } from './illustrated-card';
 import { LaneIllustration, OfflineIllustration, SharingIllustration } from './illustrations';
 
 const CARDS = [
@@ -26,8 +26,6 @@ const CARDS = [
     message: 'Add a photo and a few lines, follow people with your taste, and become the local they trust.',
   },
 ];
-
-const ILLUSTRATION_HEIGHT_FRACTION = 0.44;
 
 export function IntroCards({ onDone }: { onDone(): void }): ReactNode {
   const window = useWindowDimensions();
@@ -49,15 +47,8 @@ export function IntroCards({ onDone }: { onDone(): void }): ReactNode {
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))}
       >
-        {CARDS.map(({ Illustration, ...intro }) => (
-          <ScrollView key={intro.title} tabIndex={0} style={{ width }}>
-            <YStack px="$lg" gap="$xl">
-              <View aria-hidden height={window.height * ILLUSTRATION_HEIGHT_FRACTION} rounded="$xl" overflow="hidden">
-                <Illustration />
-              </View>
-              <Intro {...intro} />
-            </YStack>
-          </ScrollView>
+        {CARDS.map((card) => (
+          <IllustratedCard key={card.title} {...card} />
         ))}
       </ScrollView>
       <BottomBar gap="$lg">

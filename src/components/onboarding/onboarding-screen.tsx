@@ -7,12 +7,12 @@ import { pickLatLng } from '@domain/geo/point';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'tamagui';
 import { Button } from '../ui/button';
-import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
 import { BottomBar } from '../ui/scroll-content';
 import { CityPicker } from './city-picker';
+import { IllustratedCard } from './illustrated-card';
+import { LocationIllustration } from './illustrations';
 import { IntroCards } from './intro-cards';
 
 function finishOnboarding(start: Partial<Pick<Preferences, 'lastCamera' | 'chosenCity'>>): void {
@@ -45,13 +45,11 @@ export function OnboardingScreen(): ReactNode {
         <CityPicker onSelect={(camera) => finishOnboarding({ lastCamera: camera, chosenCity: pickLatLng(camera) })} />
       ) : (
         <>
-          <View flex={1} justify="center">
-            <EmptyState
-              icon="locate-fixed"
-              title="See what is around the corner"
-              message="Backlane uses your location to show places near you, and only while it is open. We keep no record of where you are."
-            />
-          </View>
+          <IllustratedCard
+            Illustration={LocationIllustration}
+            title="See what is around the corner"
+            message="Backlane uses your location to show places near you, and only while it is open."
+          />
           <BottomBar>
             <Button label="Use my location" isBusy={location.isPending} onPress={requestLocation} />
             <Button variant="plain" label="Pick a city instead" onPress={() => setStep('city')} />

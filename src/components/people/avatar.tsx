@@ -1,6 +1,6 @@
+import { formatInitials } from '@/lib/format';
 import { AVATAR_SIZE } from '@/tamagui.config';
 import type { UserSummary } from '@domain/schemas/user';
-import { truncateCodePoints } from '@domain/text/normalize';
 import type { ReactNode } from 'react';
 import { View } from 'tamagui';
 import { ImageLayer } from '../ui/image-layer';
@@ -23,8 +23,8 @@ export function Avatar({ user, size = 'md' }: AvatarProps): ReactNode {
       justify="center"
       overflow="hidden"
     >
-      <Text variant={size === 'lg' ? 'display' : 'cardTitle'} color="$accent" maxFontSizeMultiplier={1}>
-        {truncateCodePoints(user.displayName, 1).toUpperCase()}
+      <Text variant={size === 'lg' ? 'display' : 'label'} color="$accent" maxFontSizeMultiplier={1}>
+        {formatInitials(user.displayName)}
       </Text>
       {user.avatarUrl && <ImageLayer source={user.avatarUrl} />}
     </View>

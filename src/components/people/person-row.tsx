@@ -36,7 +36,7 @@ export function PersonLink({ user, caption }: { user: UserSummary; caption: stri
 }
 
 export function PersonRow({ user }: { user: UserSummary & { id: string; reputation?: number } }): ReactNode {
-  const reputation = user.reputation !== undefined && `${formatNumber(user.reputation)} reputation`;
+  const reputation = user.reputation !== undefined && `${formatNumber(user.reputation)}\u00A0reputation`;
   return (
     <Card flexDirection="row" items="center" pr="$md">
       <PersonLink user={user} caption={joinDetails([`@${user.handle}`, reputation])} />

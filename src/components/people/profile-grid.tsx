@@ -38,7 +38,7 @@ export function ProfileGrid({ user, header, ...listProps }: ProfileGridProps): R
                 px="$xs"
                 icon="map"
                 label="See on a map"
-                onPress={() => router.push(`/user/${user.handle}/map`)}
+                onPress={() => router.navigate(`/user/${user.handle}/map`)}
               />
             </XStack>
           )}

@@ -17,7 +17,7 @@ function CountLink({ count, label, href }: { count: number; label: string; href:
       flex={1}
       minH="$touch"
       items="center"
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
     >
       <Text variant="heading">{formatNumber(count)}</Text>
       <Text variant="caption">{label}</Text>
@@ -57,8 +57,12 @@ export function ProfileHeader({ user, action }: { user: User; action: ReactNode 
       </XStack>
       {user.bio ? <Text>{user.bio}</Text> : null}
       <XStack>
-        <CountLink count={user.placeCount} label="Places" href={`${path}/map`} />
-        <CountLink count={user.followerCount} label="Followers" href={`${path}/followers`} />
+        <CountLink count={user.placeCount} label={user.placeCount === 1 ? 'Place' : 'Places'} href={`${path}/map`} />
+        <CountLink
+          count={user.followerCount}
+          label={user.followerCount === 1 ? 'Follower' : 'Followers'}
+          href={`${path}/followers`}
+        />
         <CountLink count={user.followingCount} label="Following" href={`${path}/following`} />
       </XStack>
       <ReputationSummary user={user} />

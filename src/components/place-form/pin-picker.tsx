@@ -74,7 +74,7 @@ export function PinPicker({ initialPosition, onConfirm, onClose }: PinPickerProp
         </View>
         <BottomBar>
           <Text variant="caption" text="center">
-            Move the map until the pin is on the spot · {formatCoordinates(viewport.camera)}
+            {`Move the map until the pin is on the spot.\n${formatCoordinates(viewport.camera)}`}
           </Text>
           <Button label="Use this spot" onPress={() => onConfirm(pickLatLng(viewport.camera))} />
         </BottomBar>

@@ -14,9 +14,16 @@ export const CATEGORY_ICONS: Record<Category, IconName> = {
   corner: 'door-open',
 };
 
-export function CategoryLabel({ category, details }: { category: Category; details?: string | null }): ReactNode {
+interface CategoryLabelProps {
+  category: Category;
+  details: string;
+  /** Shortens `details` instead of wrapping them. */
+  isSingleLine?: boolean;
+}
+
+export function CategoryLabel({ category, details, isSingleLine }: CategoryLabelProps): ReactNode {
   return (
-    <XStack items="center" columnGap="$sm" flexWrap="wrap">
+    <XStack items="center" columnGap="$sm" flexWrap={isSingleLine ? 'nowrap' : 'wrap'}>
       <XStack items="center" gap="$xs">
         <Icon name={CATEGORY_ICONS[category]} size="xs" color={category} />
         <Text variant="caption" fontWeight="600" color={`$${category}`}>
@@ -24,7 +31,7 @@ export function CategoryLabel({ category, details }: { category: Category; detai
         </Text>
       </XStack>
       {details ? (
-        <Text variant="caption" maxW="100%">
+        <Text variant="caption" maxW="100%" shrink={1} numberOfLines={isSingleLine ? 1 : undefined}>
           {details}
         </Text>
       ) : null}

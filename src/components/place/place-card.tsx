@@ -22,11 +22,13 @@ import { SaveButton } from './save-button';
 interface PlaceCardProps {
   place: Place;
   storyLineCount: number;
+  /** Defaults to a 16:9 photo. */
+  photoHeight?: number;
   /** Names the contributor above the photo, in place of the "followed" badge. */
   header?: ReactNode;
 }
 
-export function PlaceCard({ place, storyLineCount, header }: PlaceCardProps): ReactNode {
+export function PlaceCard({ place, storyLineCount, photoHeight, header }: PlaceCardProps): ReactNode {
   const isFollowed = useOwnRecord(useScope().follows, place.ownerId) !== undefined;
   const distance = useDistanceLabel(place);
   const details = joinDetails([
@@ -39,14 +41,19 @@ export function PlaceCard({ place, storyLineCount, header }: PlaceCardProps): Re
       {header}
       <View>
         <Pressable onPress={() => openPlace(place.id)}>
-          <PlacePhoto source={place.cover.thumbnailUrl} category={place.category} aspectRatio={16 / 9}>
+          <PlacePhoto
+            source={place.cover.thumbnailUrl}
+            category={place.category}
+            height={photoHeight}
+            aspectRatio={photoHeight ? undefined : 16 / 9}
+          >
             {isFollowed && !header && <PhotoBadge label={FOLLOWED_LABEL} l="$sm" b="$sm" />}
           </PlacePhoto>
           <YStack p="$md" pr={SIZE.touch + SPACE.xl} gap="$xxs">
             <Text variant="cardTitle" numberOfLines={2}>
               {place.title}
             </Text>
-            <CategoryLabel category={place.category} details={details} />
+            <CategoryLabel category={place.category} details={details} isSingleLine />
             <Text variant="caption" numberOfLines={storyLineCount}>
               {place.story}
             </Text>

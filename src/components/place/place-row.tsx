@@ -18,7 +18,7 @@ import { SaveButton } from './save-button';
 
 interface PlaceRowProps {
   place: Place;
-  /** The distance is measured from here. Defaults to the device. */
+  /** The distance is measured from here. Defaults to the device, and the town is then shown too. */
   origin?: LatLng;
   collectionId?: string;
   /** Replaces opening the place. */
@@ -26,11 +26,11 @@ interface PlaceRowProps {
 }
 
 /** Returns the one fact that matters most about `place`. */
-function describeHighlight(place: Place, isFollowed: boolean): string | false {
+function describeHighlight(place: Place, isFollowed: boolean): string {
   const { visitSummary, saveCount } = place;
   if (isFollowed && visitSummary?.verdict !== 'gone') return FOLLOWED_LABEL;
   if (visitSummary) return describeVisitSummary(visitSummary);
-  return saveCount > 0 && formatCount(saveCount, 'save');
+  return saveCount > 0 ? formatCount(saveCount, 'save') : place.story;
 }
 
 export function PlaceRow({ place, origin, collectionId, onPress }: PlaceRowProps): ReactNode {
@@ -48,9 +48,13 @@ export function PlaceRow({ place, origin, collectionId, onPress }: PlaceRowProps
           <Text variant="cardTitle" numberOfLines={2}>
             {place.title}
           </Text>
-          <CategoryLabel category={place.category} details={distance} />
+          <CategoryLabel
+            category={place.category}
+            details={joinDetails([distance, !origin && formatTown(place)])}
+            isSingleLine
+          />
           <Text variant="caption" numberOfLines={1}>
-            {joinDetails([describeHighlight(place, isFollowed), formatTown(place)])}
+            {describeHighlight(place, isFollowed)}
           </Text>
         </YStack>
       </Pressable>

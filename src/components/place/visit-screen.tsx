@@ -15,6 +15,7 @@ import { Row, RowGroup, type RowProps } from '../ui/row';
 import { Screen } from '../ui/screen';
 import { ScrollContent } from '../ui/scroll-content';
 import { TextField } from '../ui/text-field';
+import { useDiscardGuard } from '../ui/use-discard-guard';
 
 const CHOICES: (RowProps & { verdict: Verdict | null })[] = [
   { verdict: null, icon: 'lock', title: 'Keep it private', description: 'Only you see that you were here' },
@@ -44,6 +45,7 @@ export function VisitScreen({ place }: { place: Place }): ReactNode {
     control: form.control,
     name: 'verdict',
   }).field;
+  useDiscardGuard(form.control);
   const submit = useSubmit(form, (content) => {
     setVisit(scope, place, content);
     showSuccess(content.verdict ? 'Thanks for telling others' : 'Marked as visited');

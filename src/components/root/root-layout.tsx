@@ -1,3 +1,4 @@
+import { useBanToast } from '@/hooks/use-ban-toast';
 import { useColors, useColorScheme } from '@/hooks/use-color-scheme';
 import { useOutboxToasts } from '@/hooks/use-outbox-toasts';
 import { useSessionNavigation } from '@/hooks/use-session-navigation';
@@ -28,6 +29,7 @@ export function RootLayout(): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default';
   const navigatorKey = useSessionNavigation();
   useOutboxToasts();
+  useBanToast();
   useEffect(refreshPositionOnForeground, []);
 
   return (

@@ -15,7 +15,8 @@ export function TownRows({ title, towns, onSelect, renderTrailing }: TownRowsPro
   return (
     <RowGroup title={title}>
       {towns.map((town) => {
-        const camera = { lat: town.lat, lng: town.lng, zoom: ZOOM_LEVELS[town.kind] };
+        const isCountry = town.context === '';
+        const camera = { lat: town.lat, lng: town.lng, zoom: ZOOM_LEVELS[isCountry ? 'country' : town.kind] };
         return (
           <Row
             key={town.id}

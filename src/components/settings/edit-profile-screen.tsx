@@ -19,6 +19,7 @@ import { Screen } from '../ui/screen';
 import { ScrollContent } from '../ui/scroll-content';
 import { SubmitButton } from '../ui/submit-button';
 import { TextField } from '../ui/text-field';
+import { useDiscardGuard } from '../ui/use-discard-guard';
 
 export function EditProfileScreen(): ReactNode {
   const scope = useScope();
@@ -32,6 +33,7 @@ export function EditProfileScreen(): ReactNode {
   const { pickFrom, isProcessing, errorMessage } = usePhotoPicker(1, async ([photo]) => {
     setAvatarUri((await encodePhoto(photo, ENCODING_TARGETS.thumbnail)).uri);
   });
+  useDiscardGuard(form.control, avatarUri !== avatarUrl);
   const submit = useSubmit(form, async (content) => {
     await saveProfile(scope, content, avatarUri);
     showSuccess('Profile saved');

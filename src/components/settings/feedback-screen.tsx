@@ -23,7 +23,7 @@ const feedbackFormSchema = feedbackRequestSchema.pick({ text: true });
 export function FeedbackScreen(): ReactNode {
   const scope = useScope();
   const { text, screenshot } = useStore(scope.feedbackDraft);
-  const form = useForm({ resolver: zodResolver(feedbackFormSchema), defaultValues: { text }, mode: 'onTouched' });
+  const form = useForm({ resolver: zodResolver(feedbackFormSchema), defaultValues: { text }, mode: 'onChange' });
   const { pickFrom, isProcessing, errorMessage } = usePhotoPicker(1, ([photo]) => attachScreenshot(scope, photo));
   const submit = useSubmit(form, async () => {
     await sendFeedback(scope);

@@ -20,7 +20,7 @@ export function ImageLayer({ source, ...props }: ImageLayerProps): ReactNode {
     <Image
       source={{ uri }}
       recyclingKey={source}
-      alt=""
+      accessibilityLabel=""
       accessible={false}
       cachePolicy="memory-disk"
       style={StyleSheet.absoluteFill}

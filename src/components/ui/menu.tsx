@@ -58,7 +58,13 @@ export function MenuHost(): ReactNode {
   if (!menu) return null;
 
   return (
-    <Sheet key={menu.title} isOpen={isOpen} onDismissed={runSelectedAction} detents={DETENTS}>
+    <Sheet
+      key={menu.title}
+      isOpen={isOpen}
+      onDismissed={runSelectedAction}
+      detents={DETENTS}
+      accessibilityOptions={{ paneTitle: 'Menu' }}
+    >
       <ScrollView nestedScrollEnabled style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}>
         <YStack p="$lg" pt="$xl" gap="$md">
           <YStack gap="$xs" px="$xs">

@@ -1,3 +1,4 @@
+import { MAX_RAW_TEXT_LENGTH } from '@domain/limits';
 import type { ReactNode } from 'react';
 import { Frost } from './frost';
 import { Icon } from './icon';
@@ -21,6 +22,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
         placeholder={label}
         autoCorrect={false}
         autoCapitalize="none"
+        maxLength={MAX_RAW_TEXT_LENGTH}
         enterKeyHint="search"
         {...inputProps}
       />

@@ -1,6 +1,6 @@
 import { formatNumber } from '@/lib/format';
 import { SPACE } from '@/tamagui.config';
-import type { LengthRange } from '@domain/limits';
+import { type LengthRange, MAX_RAW_TEXT_LENGTH } from '@domain/limits';
 import { countCodePoints } from '@domain/text/normalize';
 import { type ReactNode, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
@@ -33,26 +33,35 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const [isPasteRefused, setIsPasteRefused] = useState(false);
+  const errorMessage = isPasteRefused ? 'That is too much text to paste here.' : error?.message;
   const counter = limit && `${formatNumber(countCodePoints(value.trim()))} / ${formatNumber(limit.max)}`;
   const restingBorderColor = isFocused ? '$accent' : '$borderStrong';
 
+  function acceptText(text: string): void {
+    const isOversized = text.length > MAX_RAW_TEXT_LENGTH;
+    setIsPasteRefused(isOversized);
+    if (isOversized) return;
+    onChange(text);
+    onChangeText?.(text);
+  }
+
   return (
-    <Field label={label} hint={hint} error={error?.message} counter={counter}>
+    <Field label={label} hint={hint} error={errorMessage} counter={counter}>
       <XStack
         bg="$surface"
         rounded="$md"
         borderWidth={1}
-        borderColor={error ? '$danger' : restingBorderColor}
+        borderColor={errorMessage ? '$danger' : restingBorderColor}
         items="center"
       >
         <TextInput
           ref={ref}
           aria-label={label}
           value={value}
-          onChangeText={(text) => {
-            onChange(text);
-            onChangeText?.(text);
-          }}
+          // Cuts a huge paste just past the limit, allowing for a surrogate pair, so that it is never laid out.
+          maxLength={MAX_RAW_TEXT_LENGTH + 2}
+          onChangeText={acceptText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { View } from 'tamagui';
 import { MapCanvas } from '../map/map-canvas';
-import { NumberMarker } from '../map/marker-views';
+import { StopMarker } from '../map/marker-views';
 
 const HEIGHT_FRACTION = 0.42;
 /** The list's rounded top overlaps the map by this much. */
@@ -33,7 +33,7 @@ export function WalkMap({ walk, stops }: { walk: Walk; stops: Place[] }): ReactN
       key: [stop.id, index, isDone].join(),
       accessibilityLabel: `Stop ${index + 1}: ${stop.title}`,
       zIndex: stops.length - index,
-      renderContent: () => <NumberMarker value={index + 1} isDone={isDone} />,
+      renderContent: () => <StopMarker stopNumber={index + 1} isDone={isDone} />,
       onPress: () => openPlace(stop.id),
     };
   });
