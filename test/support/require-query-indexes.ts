@@ -1,5 +1,5 @@
 // A Jest setup file. It makes an Admin SDK query that lacks its index fail, as it would in production.
-import { Query } from 'firebase-admin/firestore';
+import { Query, Transaction } from 'firebase-admin/firestore';
 import { isQueryIndexed, type QueryShape } from './firestore-indexes';
 import { and, or, orderBy, query, where } from './query-recorder';
 
@@ -33,10 +33,22 @@ function listQueryShapes({ from: [source], where: filter, orderBy: orders = [] }
   return source.allDescendants ? shapes.map((shape) => ({ ...shape, queryScope: 'COLLECTION_GROUP' })) : shapes;
 }
 
-const runQuery = Query.prototype.get;
-
-Query.prototype.get = function () {
-  const shape = listQueryShapes(this.toProto().structuredQuery).find((candidate) => !isQueryIndexed(candidate));
+/** The SDK has no public view of a query's filters, so this reads the request that `toProto` builds. */
+function assertIndexed(source: Query): void {
+  const shape = listQueryShapes(source.toProto().structuredQuery).find((candidate) => !isQueryIndexed(candidate));
   if (shape) throw new Error(`firestore.indexes.json has no index for ${JSON.stringify(shape)}.`);
-  return runQuery.call(this);
+}
+
+for (const methodName of ['get', 'stream']) {
+  const runQuery = Query.prototype[methodName];
+  Query.prototype[methodName] = function () {
+    assertIndexed(this);
+    return runQuery.call(this);
+  };
+}
+
+const readInTransaction = Transaction.prototype.get;
+Transaction.prototype.get = function (source) {
+  if (source instanceof Query) assertIndexed(source);
+  return readInTransaction.call(this, source);
 };

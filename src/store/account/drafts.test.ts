@@ -105,6 +105,14 @@ test.each(['request_lost', 'reply_lost'] as const)(
   },
 );
 
+test('the clean-up of a discarded edit waits for its commit in flight', async () => {
+  const placeId = await submitEdit();
+  const commit = await phone.answerRequests('commit');
+  discardSubmission(placeId);
+  await jest.advanceTimersByTimeAsync(10);
+  expect(phone.connection.listRequests()).toEqual([commit]);
+});
+
 test('the uploads of an edit that is discarded offline are removed after reconnecting', async () => {
   const placeId = await submitEdit();
   (await phone.answerRequests('commit')).finish('request_lost');
