@@ -1,6 +1,6 @@
 import { sortBy } from 'lodash-es';
 import type { Bounds } from './geo/bounds';
-import { type GeohashRange, listGeohashRanges } from './geo/geohash-ranges';
+import { type GeohashRange, joinAdjacentRanges, listGeohashRanges } from './geo/geohash-ranges';
 import { getDistanceMeters, type LatLng, wrapLongitude } from './geo/point';
 import { NEARBY_RADIUS_METERS, PAGE_SIZE } from './limits';
 import type { Page } from './page';
@@ -33,6 +33,18 @@ export function getCircleBounds({ lat, lng }: LatLng, radiusMeters: number): Bou
   };
 }
 
+/** Covers each quadrant of the circle separately. That halves the geohash cells, so they reach less far outside it. */
+function listRingRanges(center: LatLng, radiusMeters: number, readRanges: GeohashRange[]): GeohashRange[] {
+  const { west, south, east, north } = getCircleBounds(center, radiusMeters / 2);
+  const ranges: GeohashRange[] = [];
+  for (const lat of [south, north]) {
+    for (const lng of [west, east]) {
+      ranges.push(...listGeohashRanges({ lat, lng }, radiusMeters / 2, [...readRanges, ...ranges]));
+    }
+  }
+  return joinAdjacentRanges(ranges);
+}
+
 /**
  * Pages through the items within `NEARBY_RADIUS_METERS` of `center`, nearest first.
  * It widens the radius only until a page is full, and never passes the same geohash to `readRange` twice.
@@ -46,7 +58,7 @@ export function fetchNearbyPage<Item extends LatLng>(
     const nextRadius = RING_RADII_METERS.find((radius) => radius > radiusMeters);
 
     if (nearest.length < PAGE_SIZE && nextRadius) {
-      const ringRanges = listGeohashRanges(center, nextRadius, readRanges);
+      const ringRanges = listRingRanges(center, nextRadius, readRanges);
       const ringItems = await Promise.all(ringRanges.map(readRange));
       return fetchPage({
         radiusMeters: nextRadius,

@@ -1,4 +1,5 @@
 import { geohashQueryBounds } from 'geofire-common';
+import { sortBy } from 'lodash-es';
 import type { LatLng } from './point';
 
 /** The geohashes from `start` (inclusive) to `end` (exclusive). */
@@ -17,6 +18,17 @@ function subtractRange({ start, end }: GeohashRange, removed: GeohashRange): Geo
     { start: removed.end, end },
   ];
   return remainders.filter((range) => range.start < range.end);
+}
+
+/** Each range costs one query, so ranges that touch are joined. */
+export function joinAdjacentRanges(ranges: GeohashRange[]): GeohashRange[] {
+  const joinedRanges: GeohashRange[] = [];
+  for (const { start, end } of sortBy(ranges, 'start')) {
+    const previous = joinedRanges.at(-1);
+    if (previous?.end === start) previous.end = end;
+    else joinedRanges.push({ start, end });
+  }
+  return joinedRanges;
 }
 
 /** Lists disjoint ranges that, together with `excludedRanges`, cover the circle around `center`. */
