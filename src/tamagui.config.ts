@@ -1,5 +1,5 @@
-import { fonts, shorthands } from '@tamagui/config/v5';
-import { createFont, createTamagui, createTokens } from 'tamagui';
+import { createFont, createTamagui, createTokens, isWeb } from '@tamagui/core';
+import { shorthands } from '@tamagui/shorthands/v5';
 
 /** Marker fills. They are the same in both themes, and white icons meet WCAG AA on each. */
 const CATEGORY_FILLS = {
@@ -92,7 +92,7 @@ export const AVATAR_SIZE = { sm: 36, md: 44, lg: 76 };
 export const SHADOW = { floating: '0 2px 10px rgba(0, 0, 0, 0.16)', card: '0 1px 3px rgba(0, 0, 0, 0.07)' };
 
 const bodyFont = createFont({
-  family: fonts.body.family,
+  family: isWeb ? '-apple-system, system-ui, Roboto, Helvetica, Arial, sans-serif' : 'System',
   size: { tab: 11, caption: 12, body: 14, true: 14, cardTitle: 15, story: 16, heading: 17, title: 22, display: 28 },
   lineHeight: {
     tab: 14,
@@ -122,7 +122,7 @@ export const tamaguiConfig = createTamagui({
 
 type AppTamaguiConfig = typeof tamaguiConfig;
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Tamagui reads its types through interface merging.
   interface TamaguiCustomConfig extends AppTamaguiConfig {}
 }

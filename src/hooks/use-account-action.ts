@@ -1,5 +1,5 @@
 import { FAILURE_MESSAGES } from '@/lib/failure-messages';
-import { showError, showSuccess } from '@/lib/toast';
+import { showError, showInfo, showSuccess } from '@/lib/toast';
 import type { AccountScope } from '@/store/account/account-scope';
 import { setFollowing } from '@/store/actions/people';
 import { savePlace } from '@/store/actions/saved';
@@ -13,6 +13,12 @@ export function openSignIn(intent: AccountIntent | null = null): void {
   router.navigate('/sign-in');
 }
 
+function isUnpublished({ outbox }: AccountScope, placeId: string): boolean {
+  return outbox
+    .list()
+    .some(({ operation }) => operation.kind === 'place' && operation.isNew && operation.id === placeId);
+}
+
 export function performIntent(scope: AccountScope, intent: AccountIntent): void {
   if (scope.profile.getState().user?.banned) return showError(FAILURE_MESSAGES.banned);
   switch (intent.kind) {
@@ -21,6 +27,7 @@ export function performIntent(scope: AccountScope, intent: AccountIntent): void 
     case 'follow':
       return setFollowing(scope, intent.user, true);
     case 'save':
+      if (isUnpublished(scope, intent.place.id)) return showInfo('You can save this place once it is published.');
       savePlace(scope, intent.place);
       return showSuccess(`Saved to ${DEFAULT_COLLECTION_NAME}`, {
         label: 'Choose collection',

@@ -1,7 +1,8 @@
 import { usePreferences } from '@/store/use-preferences';
 import { type ColorName, THEME_COLORS } from '@/tamagui.config';
-import { useColorScheme as useSystemColorScheme } from 'react-native';
-import { useThemeName } from 'tamagui';
+import { useEffect } from 'react';
+import { Appearance, useColorScheme as useSystemColorScheme } from 'react-native';
+import { useThemeName } from '@tamagui/core';
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -9,6 +10,8 @@ export type ColorScheme = 'light' | 'dark';
 export function usePreferredColorScheme(): ColorScheme {
   const appearance = usePreferences((state) => state.appearance);
   const systemScheme = useSystemColorScheme() === 'dark' ? 'dark' : 'light';
+  // Makes the share sheet, the photo picker and Android's navigation bar follow. React Native Web lacks the method.
+  useEffect(() => Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance), [appearance]);
   return appearance === 'system' ? systemScheme : appearance;
 }
 

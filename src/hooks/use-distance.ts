@@ -7,9 +7,13 @@ export function useUnitSystem(): UnitSystem {
   return getUnitSystem(useLocales()[0].regionCode);
 }
 
-/** Formats the distance to `target` from `origin`, which defaults to the device. Null when neither is known. */
-export function useDistanceLabel(target: LatLng, origin?: LatLng): string | null {
+/** Formats the distance to `target` from `origin` or the device. Null when it is unknown or over `maxMeters`. */
+export function useDistanceLabel(
+  target: LatLng,
+  { origin, maxMeters = Infinity }: { origin?: LatLng; maxMeters?: number } = {},
+): string | null {
   const from = usePosition((state) => origin ?? state.position);
   const units = useUnitSystem();
-  return from && formatDistance(getDistanceMeters(from, target), units);
+  const meters = from && getDistanceMeters(from, target);
+  return meters === null || meters > maxMeters ? null : formatDistance(meters, units);
 }

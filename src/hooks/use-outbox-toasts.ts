@@ -22,12 +22,13 @@ function showOutboxToast(outbox: Outbox, event: OutboxEvent): void {
   if (event.type === 'sent') return showSuccess(`“${subject}” is ${operation.isNew ? 'published' : 'updated'}`);
 
   const { code, retryAt } = event.failure;
+  if (entry.failureCode === code) return;
   if (retryAt) {
     showInfo(
       `${FAILURE_MESSAGES[code]} “${subject}” waits as a draft until ${formatDayAndTime(retryAt)}.`,
       OPEN_DRAFTS,
     );
-  } else if (code === 'upload_failed' && entry.failureCode !== code) {
+  } else if (code === 'upload_failed') {
     showError(`${FAILURE_MESSAGES[code]} “${subject}” is kept as a draft.`, {
       label: 'Retry',
       onPress: () => outbox.retry(entry),

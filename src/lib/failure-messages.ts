@@ -17,7 +17,7 @@ export const FAILURE_MESSAGES: Record<FailureCode, string> = {
   user_unavailable: 'This person can’t be followed.',
   collection_missing: 'That collection has been deleted.',
   media_unavailable: 'This version of Backlane can’t upload photos yet.',
-  photo_missing: 'A photo is no longer on this phone. Remove it and add it again.',
+  photo_missing: 'A photo is no longer available. Remove it and add it again.',
   photo_unreadable: 'That file isn’t a photo we can read. Try another one.',
   photo_too_large: `That photo is too large. Choose one of up to ${MAX_PHOTO_MEGAPIXELS} megapixels.`,
   camera_denied: 'Backlane isn’t allowed to use the camera.',

@@ -12,6 +12,7 @@ import { useTipState } from './use-tip-state';
 jest.mock('firebase/firestore', () => jest.requireActual('../../test/support/simulation/fake-firestore'));
 jest.mock('react-native-mmkv', () => jest.requireActual('../../test/support/simulation/fixture-mmkv'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('@/services/device/image-cache', () => ({}));
 jest.mock('@/services/device/network', () => ({ watchNetwork: () => jest.fn() }));
 jest.mock('@/services/firebase/auth', () => ({ watchSignedInUser: jest.fn(() => jest.fn()) }));
 

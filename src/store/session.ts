@@ -10,6 +10,7 @@ import { type AccountScope, createAccountScope } from './account/account-scope';
 import { GUEST_ID } from './account/scope-context';
 import { type Connectivity, createConnectivity } from './core/connectivity';
 import { createStoredState } from './core/stored-state';
+import { eraseAccountWhenDeleted } from './erase-account';
 
 export interface Session {
   state: StoreApi<{ scope: AccountScope }>;
@@ -40,7 +41,7 @@ export function startSession(services: Services): Session {
     controller.abort();
     controller = new AbortController();
     const storage = openAccountStorage(userId);
-    return createAccountScope({
+    const scope = createAccountScope({
       userId,
       services,
       connectivity,
@@ -48,6 +49,8 @@ export function startSession(services: Services): Session {
       signal: controller.signal,
       createId: randomUUID,
     });
+    eraseAccountWhenDeleted(scope);
+    return scope;
   }
 
   const state = createStore(() => ({ scope: openScope(lastAccount.getState().userId) }));

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { requestAccountDeletion } from '../../functions/src/account/request-account-deletion';
+import { getAdminContext } from '../support/admin';
 import { chooseAction, getButton, getField, getText, goBack, openTab, signIn } from './support/actions';
 import { auth, expectDocument } from './support/database';
 import { expect, test } from './support/fixtures';
@@ -83,4 +85,13 @@ test('deleting the account signs out, hides its places and clears it from the de
   await expectDocument(`places/${place.id}`, { status: 'hidden' });
   expect(await auth.getUser(user.id)).toMatchObject({ disabled: true });
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.id);
+});
+
+test('an account that is deleted on another device is cleared from this one', async ({ openApp, writer }) => {
+  const user = await writer.createUser();
+  const page = await openApp('/profile', { user });
+
+  await requestAccountDeletion(getAdminContext(), user.id);
+
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.id);
 });

@@ -55,7 +55,7 @@ test('pasted coordinates set the pin, the town and the country', async ({ openAp
   const user = await writer.createUser();
   const page = await openApp('/add', { user, position: origin });
   await fillPlaceForm(page, 'Tiled stairs');
-  await getButton(page, 'Move the pin').click();
+  await getButton(page, 'Move pin').click();
   await page.getByRole('searchbox').fill('38.7139, -9.1334');
   await getText(page, 'Go to these coordinates').click();
   await getButton(page, 'Use this spot').click();

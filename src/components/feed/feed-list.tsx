@@ -7,7 +7,7 @@ import type { FeedEntry } from '@domain/schemas/social';
 import type { FlashListRef } from '@shopify/flash-list';
 import { partition } from 'lodash-es';
 import { type ReactNode, useRef, useState } from 'react';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { PersonLink } from '../people/person-row';
 import { PlaceCard } from '../place/place-card';
 import { Button } from '../ui/button';

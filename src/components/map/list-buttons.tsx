@@ -3,7 +3,7 @@ import { SHADOW } from '@/tamagui.config';
 import { type Camera, ZOOM_LEVELS } from '@domain/geo/camera';
 import { pickLatLng } from '@domain/geo/point';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { Button } from '../ui/button';
 import { Frost } from '../ui/frost';
 import { useLocate } from './use-locate';

@@ -6,7 +6,7 @@ import { usePosition } from '@/store/use-position';
 import { usePreferences } from '@/store/use-preferences';
 import type { LatLng } from '@domain/geo/point';
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { PositionMarker } from './marker-views';
 
 interface MapCanvasProps {

@@ -10,7 +10,7 @@ import { pickLatLng } from '@domain/geo/point';
 import type { MapItem } from '@domain/map/map-items';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 import { IconButton } from '../ui/icon-button';
 import { LayerButton } from './layer-button';
 

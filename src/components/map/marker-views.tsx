@@ -2,7 +2,7 @@ import { formatNumber } from '@/lib/format';
 import { RADIUS, THEME_COLORS } from '@/tamagui.config';
 import type { Pin } from '@domain/map/pin';
 import type { ReactNode } from 'react';
-import { styled, View } from 'tamagui';
+import { styled, View } from '@tamagui/core';
 import { CATEGORY_ICONS } from '../place/category-label';
 import { PlacePhoto } from '../place/place-photo';
 import { Icon } from '../ui/icon';

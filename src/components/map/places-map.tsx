@@ -8,7 +8,7 @@ import type { Place } from '@domain/schemas/place';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { PlaceRow } from '../place/place-row';
 import { List } from '../ui/list';
 import { LayerButton } from './layer-button';

@@ -3,7 +3,7 @@ import { describeFailure } from '@/lib/failure-messages';
 import { SHADOW, SIZE } from '@/tamagui.config';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { PlaceCard } from '../place/place-card';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';

@@ -5,7 +5,7 @@ import { openPlace, openProfile } from '@/lib/navigation';
 import type { ModerationCase } from '@domain/schemas/moderation';
 import { capitalize } from 'lodash-es';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 import { PlacePhoto } from '../place/place-photo';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';

@@ -14,7 +14,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { mapValues, upperFirst } from 'lodash-es';
 import { type ReactNode, useState } from 'react';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { z } from 'zod';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';

@@ -9,7 +9,7 @@ import { fitCamera, ZOOM_LEVELS } from '@domain/geo/camera';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 import { useStore } from 'zustand';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';

@@ -1,7 +1,9 @@
 import { SIZE } from '@/tamagui.config';
+import { clamp } from 'lodash-es';
 import type { ComponentType, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { View, YStack } from 'tamagui';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { Intro } from '../ui/intro';
 
 interface IllustratedCardProps {
@@ -10,14 +12,21 @@ interface IllustratedCardProps {
   message: string;
 }
 
-const ILLUSTRATION_HEIGHT_FRACTION = 0.44;
+/** The header, the text and the buttons. The illustration takes the rest, within these bounds. */
+const RESERVED_HEIGHT = 410;
+const ILLUSTRATION_HEIGHT = { min: 140, max: SIZE.card };
 
 export function IllustratedCard({ Illustration, ...intro }: IllustratedCardProps): ReactNode {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   return (
     <ScrollView tabIndex={0} style={{ width: Math.min(width, SIZE.content) }}>
       <YStack px="$lg" gap="$xl" width="100%" maxW="$card" self="center">
-        <View aria-hidden height={height * ILLUSTRATION_HEIGHT_FRACTION} rounded="$xl" overflow="hidden">
+        <View
+          aria-hidden
+          height={clamp(height - RESERVED_HEIGHT * fontScale, ILLUSTRATION_HEIGHT.min, ILLUSTRATION_HEIGHT.max)}
+          rounded="$xl"
+          overflow="hidden"
+        >
           <Illustration />
         </View>
         <Intro {...intro} />

@@ -3,7 +3,7 @@ import type { DraftValues } from '@domain/schemas/draft';
 import { truncate } from 'lodash-es';
 import { TEXT_LIMITS } from '@domain/limits';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 import { openPlaceEditor } from '../place-form/open-place-editor';
 import { PlacePhoto } from '../place/place-photo';
 import { Button } from '../ui/button';

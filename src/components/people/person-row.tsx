@@ -4,7 +4,9 @@ import { formatNumber, joinDetails } from '@/lib/format';
 import { openProfile } from '@/lib/navigation';
 import type { UserSummary } from '@domain/schemas/user';
 import type { ReactNode } from 'react';
-import { YStack } from 'tamagui';
+import { useWindowDimensions } from 'react-native';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { Card } from '../ui/card';
 import { Pressable } from '../ui/pressable';
 import { SkeletonBlock } from '../ui/skeleton';
@@ -12,11 +14,16 @@ import { Text } from '../ui/text';
 import { Avatar } from './avatar';
 import { FollowButton } from './follow-button';
 
+/** With less room than this beside it, a row's button moves to its own line. */
+const MIN_LINK_WIDTH = 190;
+
 /** The avatar and name of `user` over one line of `caption`. It opens their profile. */
 export function PersonLink({ user, caption }: { user: UserSummary; caption: string }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Pressable
       grow={1}
+      flexBasis={MIN_LINK_WIDTH * fontScale}
       shrink={1}
       flexDirection="row"
       items="center"
@@ -38,9 +45,11 @@ export function PersonLink({ user, caption }: { user: UserSummary; caption: stri
 export function PersonRow({ user }: { user: UserSummary & { id: string; reputation?: number } }): ReactNode {
   const reputation = user.reputation !== undefined && `${formatNumber(user.reputation)}\u00A0reputation`;
   return (
-    <Card flexDirection="row" items="center" pr="$md">
+    <Card flexDirection="row" flexWrap="wrap" items="center" justify="flex-end">
       <PersonLink user={user} caption={joinDetails([`@${user.handle}`, reputation])} />
-      <FollowButton user={user} />
+      <View pr="$md" py="$sm">
+        <FollowButton user={user} />
+      </View>
     </Card>
   );
 }

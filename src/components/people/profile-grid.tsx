@@ -6,7 +6,7 @@ import { openPlace } from '@/lib/navigation';
 import type { User } from '@domain/schemas/user';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { CoverTile } from '../place/cover-tile';
 import { Button } from '../ui/button';
 import { List } from '../ui/list';

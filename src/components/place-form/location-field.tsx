@@ -2,7 +2,7 @@ import { formatCoordinates, formatTown } from '@/lib/format';
 import { upperFirst } from 'lodash-es';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { useLocate } from '../map/use-locate';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
@@ -28,17 +28,17 @@ export function LocationField({ form, onOpenPinPicker }: { form: PlaceForm; onOp
             />
           </Card>
         )}
-        <XStack gap="$sm">
+        <XStack gap="$sm" flexWrap="wrap">
           <Button
-            flex={1}
+            grow={1}
             isCompact
             variant="secondary"
             icon="map-pin"
-            label={position ? 'Move the pin' : 'Drop a pin'}
+            label={position ? 'Move pin' : 'Drop a pin'}
             onPress={onOpenPinPicker}
           />
           <Button
-            flex={1}
+            grow={1}
             isCompact
             variant="secondary"
             icon="locate-fixed"

@@ -8,7 +8,7 @@ import { MAX_PHOTOS } from '@domain/limits';
 import { moveItem } from '@domain/ordering';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { PhotoBadge } from '../place/photo-badge';
 import { PlacePhoto } from '../place/place-photo';
 import { Button } from '../ui/button';
@@ -111,9 +111,9 @@ export function PhotosField({ form, placeId, onPhotoPosition }: PhotosFieldProps
         </XStack>
       )}
       {freeCount > 0 && (
-        <XStack gap="$sm">
+        <XStack gap="$sm" flexWrap="wrap">
           <Button
-            flex={1}
+            grow={1}
             isCompact
             variant="secondary"
             icon="camera"
@@ -122,7 +122,7 @@ export function PhotosField({ form, placeId, onPhotoPosition }: PhotosFieldProps
             onPress={() => pickFrom('camera')}
           />
           <Button
-            flex={1}
+            grow={1}
             isCompact
             variant="secondary"
             icon="image-plus"

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { Pressable } from '../ui/pressable';
 import { PhotoBadge } from './photo-badge';
 import { PlacePhoto } from './place-photo';

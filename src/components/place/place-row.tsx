@@ -1,13 +1,13 @@
 import { useDistanceLabel } from '@/hooks/use-distance';
 import { useOwnRecord } from '@/hooks/use-records';
 import { useScope } from '@/hooks/use-scope';
-import { formatCount, formatTown, joinDetails } from '@/lib/format';
+import { formatCount, formatTown } from '@/lib/format';
 import { describeVisitSummary, FOLLOWED_LABEL } from '@/lib/labels';
 import { openPlace } from '@/lib/navigation';
 import type { LatLng } from '@domain/geo/point';
 import type { Place } from '@domain/schemas/place';
 import type { ReactNode } from 'react';
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 import { Card } from '../ui/card';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';
@@ -18,12 +18,15 @@ import { SaveButton } from './save-button';
 
 interface PlaceRowProps {
   place: Place;
-  /** The distance is measured from here. Defaults to the device, and the town is then shown too. */
+  /** The distance is measured from here. Defaults to the device. */
   origin?: LatLng;
   collectionId?: string;
   /** Replaces opening the place. */
   onPress?(): void;
 }
+
+/** For a place further away, its town says more than its distance. */
+const MAX_SHOWN_DISTANCE_METERS = 25_000;
 
 /** Returns the one fact that matters most about `place`. */
 function describeHighlight(place: Place, isFollowed: boolean): string {
@@ -37,7 +40,7 @@ export function PlaceRow({ place, origin, collectionId, onPress }: PlaceRowProps
   const { follows, visits } = useScope();
   const isFollowed = useOwnRecord(follows, place.ownerId) !== undefined;
   const isVisited = useOwnRecord(visits, place.id) !== undefined;
-  const distance = useDistanceLabel(place, origin);
+  const distance = useDistanceLabel(place, { origin, maxMeters: MAX_SHOWN_DISTANCE_METERS });
   return (
     <Card testID="place-row" flexDirection="row" items="center">
       <Pressable flex={1} flexDirection="row" minH="$placeRow" onPress={onPress ?? (() => openPlace(place.id))}>
@@ -48,11 +51,7 @@ export function PlaceRow({ place, origin, collectionId, onPress }: PlaceRowProps
           <Text variant="cardTitle" numberOfLines={2}>
             {place.title}
           </Text>
-          <CategoryLabel
-            category={place.category}
-            details={joinDetails([distance, !origin && formatTown(place)])}
-            isSingleLine
-          />
+          <CategoryLabel category={place.category} details={distance ?? formatTown(place)} isSingleLine={!distance} />
           <Text variant="caption" numberOfLines={1}>
             {describeHighlight(place, isFollowed)}
           </Text>

@@ -14,7 +14,8 @@ import type { Place } from '@domain/schemas/place';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View, XStack, YStack } from 'tamagui';
+import { View } from '@tamagui/core';
+import { XStack, YStack } from '@tamagui/stacks';
 import { PersonRow, PersonRowById } from '../people/person-row';
 import { Button } from '../ui/button';
 import { Column } from '../ui/card';
@@ -58,16 +59,16 @@ function PlaceSummary({ place }: { place: Place }): ReactNode {
 function PlaceActions({ place }: { place: Place }): ReactNode {
   const { isSaved, toggleSaved } = useSaveToggle(place);
   return (
-    <BottomBar flexDirection="row">
+    <BottomBar flexDirection="row" flexWrap="wrap">
       <Button
-        flex={1}
+        grow={1}
         variant="secondary"
         icon="bookmark"
         isIconFilled={isSaved}
         label={isSaved ? 'Saved' : 'Save'}
         onPress={toggleSaved}
       />
-      <Button flex={1} icon="navigation" label="Directions" onPress={() => openDirections(place).catch(showFailure)} />
+      <Button grow={1} icon="navigation" label="Directions" onPress={() => openDirections(place).catch(showFailure)} />
     </BottomBar>
   );
 }

@@ -12,7 +12,7 @@ import type { Place } from '@domain/schemas/place';
 import { type Note, noteSchema } from '@domain/schemas/visit';
 import { groupBy } from 'lodash-es';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';

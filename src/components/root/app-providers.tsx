@@ -5,7 +5,7 @@ import type { Session } from '@/store/session';
 import { tamaguiConfig } from '@/tamagui.config';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
-import { TamaguiProvider, Theme } from 'tamagui';
+import { TamaguiProvider, Theme } from '@tamagui/core';
 import { useStore } from 'zustand';
 
 /** The Firestore SDK retries on its own, and offline answers come from the account's caches. */

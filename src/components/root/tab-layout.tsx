@@ -4,7 +4,7 @@ import { useHasUnreadActivity } from '@/hooks/use-unread-activity';
 import { SIZE } from '@/tamagui.config';
 import { TabList, Tabs, TabSlot, TabTrigger, useTabTrigger } from 'expo-router/ui';
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { Frost } from '../ui/frost';
 import { Icon } from '../ui/icon';
 import type { IconName } from '../ui/icons';

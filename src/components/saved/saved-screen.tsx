@@ -4,7 +4,7 @@ import { useTabBarInset } from '@/hooks/use-tab-bar-inset';
 import { router, useLocalSearchParams } from 'expo-router';
 import { orderBy, uniq } from 'lodash-es';
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { z } from 'zod';
 import { SignInPrompt } from '../auth/account-gate';
 import { OfflineAreaList } from '../offline-areas/offline-area-list';

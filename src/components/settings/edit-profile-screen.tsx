@@ -9,7 +9,7 @@ import { profileContentSchema } from '@domain/schemas/user';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { Avatar } from '../people/avatar';
 import { usePhotoPicker } from '../place-form/use-photo-picker';
 import { Button } from '../ui/button';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { ImageLayer } from '../ui/image-layer';
 
 export function Screenshot({ source }: { source: string }): ReactNode {

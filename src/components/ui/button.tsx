@@ -44,7 +44,7 @@ export function Button({
       justify="center"
       gap="$sm"
       minH={isCompact ? '$touch' : '$button'}
-      px="$lg"
+      px={isCompact && icon ? '$md' : '$lg'}
       py="$xs"
       rounded="$pill"
       bg={background}

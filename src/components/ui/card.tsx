@@ -1,5 +1,5 @@
 import { SHADOW } from '@/tamagui.config';
-import { styled, View } from 'tamagui';
+import { styled, View } from '@tamagui/core';
 
 export const Card = styled(View, { bg: '$surface', rounded: '$lg', overflow: 'hidden', boxShadow: SHADOW.card });
 

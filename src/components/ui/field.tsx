@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Text } from './text';
 
 interface FieldProps {

@@ -3,7 +3,7 @@ import { SHADOW } from '@/tamagui.config';
 import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { View, type ViewProps } from 'tamagui';
+import { View, type ViewProps } from '@tamagui/core';
 
 const BLUR_INTENSITY = 50;
 

@@ -5,7 +5,7 @@ import { SPACE } from '@/tamagui.config';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { Button } from './button';
 import { ErrorState } from './empty-state';
 import { Notice } from './notice';

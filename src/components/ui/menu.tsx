@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 import { create } from 'zustand';
 import { Button } from './button';
 import { Row, RowGroup, type RowProps } from './row';
@@ -65,7 +65,7 @@ export function MenuHost(): ReactNode {
       detents={DETENTS}
       accessibilityOptions={{ paneTitle: 'Menu' }}
     >
-      <ScrollView nestedScrollEnabled style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}>
+      <ScrollView nestedScrollEnabled style={{ flexGrow: 0, maxHeight: height * MAX_HEIGHT_FRACTION }}>
         <YStack p="$lg" pt="$xl" gap="$md">
           <YStack gap="$xs" px="$xs">
             <Heading>{menu.title}</Heading>

@@ -3,7 +3,7 @@ import { useScope } from '@/hooks/use-scope';
 import { formatCount } from '@/lib/format';
 import { selectIsOnline } from '@/store/core/connectivity';
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { useStore } from 'zustand';
 import { Icon } from './icon';
 import { Text } from './text';

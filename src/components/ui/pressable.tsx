@@ -4,7 +4,7 @@ import {
   type PressableProps as NativePressableProps,
   type ViewStyle,
 } from 'react-native';
-import { usePropsAndStyle, type ViewProps } from 'tamagui';
+import { usePropsAndStyle, type ViewProps } from '@tamagui/core';
 
 export type PressableProps = Omit<ViewProps, keyof NativePressableProps> &
   Omit<NativePressableProps, 'style' | 'children'> & { children?: ReactNode };

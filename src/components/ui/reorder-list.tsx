@@ -2,7 +2,7 @@ import { SPACE } from '@/tamagui.config';
 import type { ReactNode } from 'react';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { Card } from './card';
 import { IconButton } from './icon-button';
 import { Text } from './text';

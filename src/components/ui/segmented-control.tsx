@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { Pressable } from './pressable';
 import { Text } from './text';
 
@@ -15,13 +15,14 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   return (
-    <XStack role="tablist" gap="$xs">
+    <XStack role="tablist" gap="$xs" flexWrap="wrap">
       {(Object.keys(labels) as Value[]).map((option) => (
         <Pressable
           key={option}
           role="tab"
           aria-selected={option === value}
-          flex={1}
+          grow={1}
+          px="$md"
           minH="$touch"
           items="center"
           justify="center"

@@ -1,6 +1,7 @@
 import { range } from 'lodash-es';
 import type { ReactNode } from 'react';
-import { styled, View, YStack } from 'tamagui';
+import { styled, View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { Card } from './card';
 
 const LINE_HEIGHT = 12;

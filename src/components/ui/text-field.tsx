@@ -4,7 +4,7 @@ import { type LengthRange, MAX_RAW_TEXT_LENGTH } from '@domain/limits';
 import { countCodePoints } from '@domain/text/normalize';
 import { type ReactNode, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { Field } from './field';
 import { IconButton } from './icon-button';
 import { TextInput, type TextInputProps } from './text-input';

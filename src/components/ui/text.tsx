@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type GetProps, styled, Text as TamaguiText } from 'tamagui';
+import { type GetProps, styled, Text as TamaguiText } from '@tamagui/core';
 
 export const Text = styled(TamaguiText, {
   fontFamily: '$body',

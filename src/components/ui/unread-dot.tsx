@@ -1,4 +1,4 @@
-import { styled, View } from 'tamagui';
+import { styled, View } from '@tamagui/core';
 
 const DOT_SIZE = 10;
 

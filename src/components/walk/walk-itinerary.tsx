@@ -8,7 +8,7 @@ import type { Place } from '@domain/schemas/place';
 import type { Walk } from '@domain/schemas/saved';
 import { sum, xor } from 'lodash-es';
 import { type ReactNode, useState } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { IconButton } from '../ui/icon-button';

@@ -10,7 +10,7 @@ import type { Walk } from '@domain/schemas/saved';
 import { compact } from 'lodash-es';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View } from 'tamagui';
+import { View } from '@tamagui/core';
 import { MapCanvas } from '../map/map-canvas';
 import { StopMarker } from '../map/marker-views';
 

@@ -6,7 +6,7 @@ import type { Walk } from '@domain/schemas/saved';
 import { planWalk } from '@domain/walk';
 import { xor } from 'lodash-es';
 import { type ReactNode, useState } from 'react';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { useLocate } from '../map/use-locate';
 import { PlacePhoto } from '../place/place-photo';
 import { Button } from '../ui/button';

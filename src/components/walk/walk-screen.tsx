@@ -5,7 +5,7 @@ import type { Collection } from '@domain/schemas/saved';
 import { intersection, keyBy } from 'lodash-es';
 import { type ReactNode, useState } from 'react';
 import { UnavailableScreen } from '../root/not-found-screen';
-import { Button } from '../ui/button';
+import { IconButton } from '../ui/icon-button';
 import { Screen } from '../ui/screen';
 import { WalkItinerary } from './walk-itinerary';
 import { WalkMap } from './walk-map';
@@ -48,7 +48,7 @@ export function WalkScreen({ collection }: { collection: Collection }): ReactNod
   return (
     <Screen
       title="Your walk"
-      actions={<Button isCompact variant="plain" label="Change stops" onPress={() => setIsChangingStops(true)} />}
+      actions={<IconButton icon="pencil" label="Change stops" onPress={() => setIsChangingStops(true)} />}
     >
       <WalkMap walk={walk} stops={stops} />
       <WalkItinerary walk={walk} stops={stops} onChange={(next) => walks.set(collection.id, next)} />

@@ -2,13 +2,11 @@ import { updateProfile } from '@/services/api/profile';
 import { signOutUser } from '@/services/firebase/auth';
 import { callFunction } from '@/services/firebase/callables';
 import { uploadMedia } from '@/services/media-upload';
-import { openAccountStorage } from '@/services/storage/mmkv';
-import { getAccountDirectory } from '@/services/storage/paths';
 import type { ProfileContent } from '@domain/schemas/user';
 import type { AccountScope } from '../account/account-scope';
 import { assertOnline } from '../core/connectivity';
 import { EMPTY_SIGN_IN_REQUEST, useSignInRequest } from '../use-sign-in-request';
-import { clearImageCache, shareTextFile } from './device-files';
+import { shareTextFile } from './device-files';
 
 export function signOut({ services }: AccountScope, { isSwitchingAccount = false } = {}): Promise<void> {
   useSignInRequest.setState({ ...EMPTY_SIGN_IN_REQUEST, isSwitchingAccount });
@@ -41,10 +39,6 @@ export async function downloadAccountData(scope: AccountScope): Promise<void> {
 export async function deleteAccount(scope: AccountScope): Promise<void> {
   assertOnline(scope.connectivity);
   await callFunction(scope.services.firebase, 'requestAccountDeletion', null);
-  await signOut(scope);
-  // The scope must have ended first, or its listeners could write to the cleared storage.
-  if (!scope.signal.aborted) await new Promise((resolve) => scope.signal.addEventListener('abort', resolve));
-  openAccountStorage(scope.userId).clearAll();
-  await scope.services.fileStore.removeDirectory(getAccountDirectory(scope.userId));
-  await clearImageCache();
+  // The session reacts to this mark, which the profile's listener may not have delivered yet.
+  scope.profile.setState(({ user }) => ({ user: user && { ...user, deletionRequestedAt: Date.now() } }));
 }

@@ -1,5 +1,5 @@
+import { clearImageCache } from '@/services/device/image-cache';
 import { getAccountDirectory, getFileDirectory } from '@/services/storage/paths';
-import { Image } from 'expo-image';
 import { sumBy } from 'lodash-es';
 import type { AccountScope } from '../account/account-scope';
 
@@ -22,10 +22,6 @@ export async function shareTextFile(
 export async function measureStorageBytes({ storage, services, userId }: AccountScope): Promise<number> {
   const recordBytes = sumBy(storage.getAllKeys(), (key) => key.length + (storage.getString(key)?.length ?? 0));
   return recordBytes + (await services.fileStore.getDirectorySize(getAccountDirectory(userId)));
-}
-
-export async function clearImageCache(): Promise<void> {
-  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
 /** Keeps drafts, unsent changes, saved places and offline areas. */

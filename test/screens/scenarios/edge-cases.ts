@@ -54,6 +54,7 @@ export const showLongText: Scenario = async ({ openApp, writer, origin, capture 
   );
 
   const page = await openApp('/', { user: moderator, position: origin });
+  await getButton(page, 'Dismiss tip').click();
   await getButton(page, 'List this area').click();
   await capture(page, 'long-list', getPlaceRows(page));
   await getPlaceRows(page).getByText(ARABIC.title).click();

@@ -20,7 +20,7 @@ export const showOnboarding: Scenario = async ({ openApp, capture }) => {
 };
 
 export const showDiscovery: Scenario = async ({ openApp, capture }) => {
-  const page = await openApp('/', { position: OLD_TOWN, camera: SAMPLE_CAMERA });
+  const page = await openApp('/', { position: OLD_TOWN, camera: { ...SAMPLE_CAMERA, zoom: 13.3 } });
   await getButton(page, 'Dismiss tip').click();
   await capture(page, 'map', getPin(page, 'places'));
   await getPin(page, 'Reus').click();
