@@ -1,10 +1,24 @@
 const ES_MODULE_PACKAGES = ['lodash-es', 'supercluster', 'kdbush', 'p-limit', 'yocto-queue', '@rapideditor'];
 
+/** Packages whose React Native build is an ES module that needs no Babel plugin. */
+const PHONE_ES_MODULE_PACKAGES = [...ES_MODULE_PACKAGES, '@?firebase', '@?tamagui', 'lucide-react-native', 'p-timeout'];
+/** Name prefixes of the packages that need babel-preset-expo. */
+const PHONE_SOURCE_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  '@lodev09',
+  '@shopify',
+  'sonner-native',
+];
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@assets/(.*)$': '<rootDir>/assets/$1',
   '^@domain/(.*)$': '<rootDir>/domain/$1',
 };
+
+const modulePathIgnorePatterns = ['<rootDir>/.build/', '<rootDir>/.dev-data/'];
 
 function createNodeProject(displayName, testMatch) {
   return {
@@ -13,9 +27,29 @@ function createNodeProject(displayName, testMatch) {
     testEnvironment: 'node',
     setupFiles: ['<rootDir>/test/support/configure-environment.ts'],
     moduleNameMapper,
-    modulePathIgnorePatterns: ['<rootDir>/.build/', '<rootDir>/.dev-data/'],
+    modulePathIgnorePatterns,
     transform: { '\\.m?[jt]sx?$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
+    setupFiles: ['<rootDir>/test/app/support/mock-native-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/app/support/isolate-tests.ts'],
+    moduleNameMapper,
+    modulePathIgnorePatterns,
+    transform: {
+      [`/node_modules/(${PHONE_ES_MODULE_PACKAGES.join('|')})/.*js$`]:
+        '<rootDir>/test/app/support/esbuild-transformer.js',
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${[...PHONE_SOURCE_PACKAGES, ...PHONE_ES_MODULE_PACKAGES].join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
   };
 }
 
@@ -26,5 +60,7 @@ module.exports = {
     createNodeProject('integration', ['<rootDir>/test/integration/**/*.test.ts']),
     createNodeProject('rules', ['<rootDir>/test/rules/**/*.test.ts']),
     createNodeProject('functions', ['<rootDir>/test/functions/**/*.test.ts']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };
