@@ -35,7 +35,7 @@ export async function exportReleaseBundles(): Promise<ReleaseBundle[]> {
   await execa('expo', ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
     cwd: ROOT_DIRECTORY,
     preferLocal: true,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
   const { fileMetadata } = readJson<ExportMetadata>(path.join(OUTPUT_DIRECTORY, 'metadata.json'));
   const townByteCount = countHermesStringBytes(readJson(TOWN_FILE_PATH));

@@ -6,6 +6,9 @@ import { EXPO_CONFIG } from './support/expo-config';
 import { ACTION_LINK, EMAIL_LINK, LINK_ORIGIN } from './support/links';
 import { resetDevice, restartServices } from './support/release-services';
 
+// After a failed request, Firebase Auth leaves its timeout timer running.
+jest.useFakeTimers();
+
 afterEach(resetDevice);
 
 async function getUserIdAfterRestart() {
