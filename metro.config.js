@@ -1,0 +1,7 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// Without "module", @hookform/resolvers resolves to CommonJS and bundles a second copy of react-hook-form.
+config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
+
+module.exports = config;
