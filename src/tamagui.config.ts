@@ -45,7 +45,7 @@ const dark: typeof light = {
   background: '#101415',
   surface: '#1C2224',
   surfaceMuted: '#293133',
-  frost: 'rgba(32, 38, 40, 0.88)',
+  frost: 'rgba(44, 53, 56, 0.9)',
   border: '#303A3C',
   borderStrong: '#6F7B7E',
   color: '#F0F3F3',

@@ -54,7 +54,7 @@ void runCommand(async (addCleanup) => {
   const metro = execa('expo', ['start', DEV_DIRECTORY, '--port', String(ports.app), ...target], {
     preferLocal: true,
     stdio: 'inherit',
-    env: { BROWSER: 'none' },
+    env: { ...process.env, BROWSER: 'none' },
     reject: false,
   });
   addCleanup(() => metro.kill());

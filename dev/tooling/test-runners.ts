@@ -14,7 +14,7 @@ const REPORT_PATH = path.join(BUILD_DIRECTORY, `test-report-${process.pid}.json`
 
 async function runWithReport<Report>(command: string, args: string[]): Promise<{ report: Report; isSuccess: boolean }> {
   mkdirSync(BUILD_DIRECTORY, { recursive: true });
-  const env = { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT_PATH };
+  const env = { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT_PATH };
   const { failed } = await execa(command, args, { preferLocal: true, stdio: 'inherit', reject: false, env });
   const report = JSON.parse(readFileSync(REPORT_PATH, 'utf8'));
   rmSync(REPORT_PATH);

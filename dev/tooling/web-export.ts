@@ -14,7 +14,7 @@ function getExportDirectory(portOffset: number): string {
 export async function exportWebApp(portOffset: number): Promise<void> {
   console.log('Bundling the app for the browser…');
   const args = ['export', '--platform', 'web', '--no-minify', '--output-dir', getExportDirectory(portOffset)];
-  await execa('expo', args, { cwd: DEV_DIRECTORY, preferLocal: true, env: { EXPO_OFFLINE: '1' } });
+  await execa('expo', args, { cwd: DEV_DIRECTORY, preferLocal: true });
 }
 
 export async function serveWebExport(portOffset: number, addCleanup: AddCleanup): Promise<void> {

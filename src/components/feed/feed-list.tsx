@@ -1,3 +1,4 @@
+import { useGridColumnCount } from '@/hooks/use-grid-column-count';
 import type { PagedList } from '@/hooks/use-paged-query';
 import { usePlace } from '@/hooks/use-place';
 import { useTabBarInset } from '@/hooks/use-tab-bar-inset';
@@ -23,7 +24,7 @@ function FeedCard({ entry }: { entry: FeedEntry }): ReactNode {
   if (place === null) return null;
   if (place) {
     const header = place.owner && <PersonLink user={place.owner} caption={formatTimeAgo(entry.publishedAt)} />;
-    return <PlaceCard place={place} storyLineCount={2} header={header} />;
+    return <PlaceCard place={place} header={header} />;
   }
   if (!error) return <SkeletonCard />;
   return (
@@ -36,6 +37,7 @@ function FeedCard({ entry }: { entry: FeedEntry }): ReactNode {
 export function FeedList({ feed }: { feed: PagedList<FeedEntry> }): ReactNode {
   const listRef = useRef<FlashListRef<FeedEntry>>(null);
   const bottomInset = useTabBarInset();
+  const columnCount = useGridColumnCount() / 2;
   const [shownUntil, setShownUntil] = useState(Infinity);
   const [shownEntries, waitingEntries] = partition(feed.items, (entry) => entry.publishedAt <= shownUntil);
 
@@ -48,6 +50,7 @@ export function FeedList({ feed }: { feed: PagedList<FeedEntry> }): ReactNode {
     <View flex={1}>
       <List
         ref={listRef}
+        numColumns={columnCount}
         source={{ ...feed, items: shownEntries }}
         renderItem={(entry) => <FeedCard entry={entry} />}
         onScroll={({ nativeEvent }) => {

@@ -24,7 +24,7 @@ export function usePreviewCardHeight(): number {
 function PreviewContent({ placeId }: { placeId: string }): ReactNode {
   const { value: place, error, retry } = usePlace(placeId, 'live');
   const photoHeight = usePhotoHeight();
-  if (place) return <PlaceCard place={place} storyLineCount={1} photoHeight={photoHeight} />;
+  if (place) return <PlaceCard place={place} previewPhotoHeight={photoHeight} />;
   if (place === null) return <Notice message="No longer available" />;
   if (!error) return <SkeletonCard />;
   return (

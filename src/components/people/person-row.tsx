@@ -19,18 +19,8 @@ const MIN_LINK_WIDTH = 190;
 
 /** The avatar and name of `user` over one line of `caption`. It opens their profile. */
 export function PersonLink({ user, caption }: { user: UserSummary; caption: string }): ReactNode {
-  const { fontScale } = useWindowDimensions();
   return (
-    <Pressable
-      grow={1}
-      flexBasis={MIN_LINK_WIDTH * fontScale}
-      shrink={1}
-      flexDirection="row"
-      items="center"
-      gap="$md"
-      p="$md"
-      onPress={() => openProfile(user.handle)}
-    >
+    <Pressable flexDirection="row" items="center" gap="$md" p="$md" onPress={() => openProfile(user.handle)}>
       <Avatar user={user} />
       <YStack flex={1}>
         <Text variant="cardTitle" numberOfLines={1}>
@@ -43,10 +33,13 @@ export function PersonLink({ user, caption }: { user: UserSummary; caption: stri
 }
 
 export function PersonRow({ user }: { user: UserSummary & { id: string; reputation?: number } }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const reputation = user.reputation !== undefined && `${formatNumber(user.reputation)}\u00A0reputation`;
   return (
     <Card flexDirection="row" flexWrap="wrap" items="center" justify="flex-end">
-      <PersonLink user={user} caption={joinDetails([`@${user.handle}`, reputation])} />
+      <View grow={1} shrink={1} flexBasis={MIN_LINK_WIDTH * fontScale}>
+        <PersonLink user={user} caption={joinDetails([`@${user.handle}`, reputation])} />
+      </View>
       <View pr="$md" py="$sm">
         <FollowButton user={user} />
       </View>

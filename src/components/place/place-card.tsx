@@ -22,14 +22,13 @@ import { SaveButton } from './save-button';
 
 interface PlaceCardProps {
   place: Place;
-  storyLineCount: number;
-  /** Defaults to a 16:9 photo. */
-  photoHeight?: number;
+  /** Makes this the map's preview card, which loads the full photo at this height. Cards in a list are 16:9. */
+  previewPhotoHeight?: number;
   /** Names the contributor above the photo, in place of the "followed" badge. */
   header?: ReactNode;
 }
 
-export function PlaceCard({ place, storyLineCount, photoHeight, header }: PlaceCardProps): ReactNode {
+export function PlaceCard({ place, previewPhotoHeight, header }: PlaceCardProps): ReactNode {
   const isFollowed = useOwnRecord(useScope().follows, place.ownerId) !== undefined;
   const distance = useDistanceLabel(place);
   const details = joinDetails([
@@ -45,8 +44,9 @@ export function PlaceCard({ place, storyLineCount, photoHeight, header }: PlaceC
           <PlacePhoto
             source={place.cover.thumbnailUrl}
             category={place.category}
-            height={photoHeight}
-            aspectRatio={photoHeight ? undefined : 16 / 9}
+            fullSource={previewPhotoHeight ? place.cover.url : undefined}
+            height={previewPhotoHeight}
+            aspectRatio={previewPhotoHeight ? undefined : 16 / 9}
           >
             {isFollowed && !header && <PhotoBadge label={FOLLOWED_LABEL} l="$sm" b="$sm" />}
           </PlacePhoto>
@@ -55,7 +55,7 @@ export function PlaceCard({ place, storyLineCount, photoHeight, header }: PlaceC
               {place.title}
             </Text>
             <CategoryLabel category={place.category} details={details} isSingleLine />
-            <Text variant="caption" numberOfLines={storyLineCount}>
+            <Text variant="caption" numberOfLines={previewPhotoHeight ? 1 : 2}>
               {place.story}
             </Text>
           </YStack>
