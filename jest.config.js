@@ -1,7 +1,15 @@
-const ES_MODULE_PACKAGES = ['lodash-es', 'supercluster', 'kdbush', 'p-limit', 'yocto-queue', '@rapideditor'];
+const ES_MODULE_PACKAGES = [
+  'lodash-es',
+  'supercluster',
+  'kdbush',
+  'p-limit',
+  'p-timeout',
+  'yocto-queue',
+  '@rapideditor',
+];
 
 /** Packages whose React Native build is an ES module that needs no Babel plugin. */
-const PHONE_ES_MODULE_PACKAGES = [...ES_MODULE_PACKAGES, '@?firebase', '@?tamagui', 'lucide-react-native', 'p-timeout'];
+const PHONE_ES_MODULE_PACKAGES = [...ES_MODULE_PACKAGES, '@?firebase', '@?tamagui', 'lucide-react-native'];
 /** Name prefixes of the packages that need babel-preset-expo. */
 const PHONE_SOURCE_PACKAGES = [
   '@?react-native',
@@ -18,7 +26,7 @@ const moduleNameMapper = {
   '^@domain/(.*)$': '<rootDir>/domain/$1',
 };
 
-const modulePathIgnorePatterns = ['<rootDir>/.build/', '<rootDir>/.dev-data/'];
+const modulePathIgnorePatterns = ['<rootDir>/.build/', '<rootDir>/.dev-data/', '<rootDir>/tmp/'];
 
 function createNodeProject(displayName, testMatch) {
   return {
@@ -59,7 +67,10 @@ module.exports = {
     createNodeProject('unit', ['<rootDir>/{domain,src,dev,scripts,bench,functions/src}/**/*.test.ts']),
     createNodeProject('integration', ['<rootDir>/test/integration/**/*.test.ts']),
     createNodeProject('rules', ['<rootDir>/test/rules/**/*.test.ts']),
-    createNodeProject('functions', ['<rootDir>/test/functions/**/*.test.ts']),
+    {
+      ...createNodeProject('functions', ['<rootDir>/test/functions/**/*.test.ts']),
+      setupFilesAfterEnv: ['<rootDir>/test/support/require-query-indexes.ts'],
+    },
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],

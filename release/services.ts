@@ -1,6 +1,7 @@
 import { GoogleMapView } from '@/components/map/google-map-view';
 import type { Services } from '@/services/contracts/services';
 import { documentFileStore } from '@/services/device/document-file-store';
+import { phoneSystemUi } from '@/services/device/hand-off';
 import { getIdToken } from '@/services/firebase/auth';
 import { createFirebaseClients } from '@/services/firebase/clients';
 import { createFirebaseMailer } from '@/services/firebase/mailer';
@@ -20,6 +21,7 @@ export function createReleaseServices(): Services {
     mediaStore: createOperatorMediaStore?.(() => getIdToken(firebase)) ?? null,
     mailer: createFirebaseMailer(firebase.auth, linkOrigin, applicationId),
     fileStore: documentFileStore,
+    systemUi: phoneSystemUi,
     settings: {
       linkOrigin,
       contactEmail,

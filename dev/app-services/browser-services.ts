@@ -15,5 +15,9 @@ export function createDevServices(): Services {
     MapView: createBrowserMapView(devServerOrigin),
     mediaStore: createHttpMediaStore(devServerOrigin),
     fileStore: indexedDbFileStore,
+    systemUi: {
+      shareText: async (message) => alert(`A phone opens its share sheet with:\n\n${message}`),
+      openAppSettings: async () => alert('A phone opens its Settings. In a browser, use the site settings.'),
+    },
   };
 }

@@ -1,6 +1,7 @@
 import { GoogleMapView } from '@/components/map/google-map-view';
 import type { Services } from '@/services/contracts/services';
 import { documentFileStore } from '@/services/device/document-file-store';
+import { phoneSystemUi } from '@/services/device/hand-off';
 import { createMmkvPersistence } from '@/services/firebase/mmkv-persistence';
 import Constants from 'expo-constants';
 import { localMediaStore } from '../media/local-media-store';
@@ -14,5 +15,6 @@ export function createDevServices(): Services {
     MapView: GoogleMapView,
     mediaStore: localMediaStore,
     fileStore: documentFileStore,
+    systemUi: phoneSystemUi,
   };
 }

@@ -6,7 +6,7 @@ import { CATEGORIES, type Category, type Mood, MOODS } from '../schemas/place';
 import type { Pin } from './pin';
 
 /** A bucket with more places than this holds counts instead of pins. */
-export const MAX_PINS_PER_BUCKET = 3;
+const MAX_PINS_PER_BUCKET = 3;
 
 /** A center is stored as an integer offset from the north-west corner of its bucket, in this many steps per side. */
 const CENTER_RESOLUTION = 99;

@@ -13,7 +13,7 @@ const BUCKET_DEPTH = 2;
 
 /** A leaf bucket is 38 m wide at the equator. */
 export const LEAF_BUCKET_LEVEL = LEAF_CELL_LEVEL + BUCKET_DEPTH;
-export const MAX_CELLS_PER_VIEW = 12;
+const MAX_CELLS_PER_VIEW = 12;
 
 /** From leaf to root. */
 const CELL_LEVELS = range(LEAF_CELL_LEVEL, ROOT_CELL_LEVEL - 1);

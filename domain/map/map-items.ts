@@ -1,5 +1,5 @@
 import { sumBy } from 'lodash-es';
-import { type Bounds, getPointBounds } from '../geo/bounds';
+import { type Bounds, containsPoint, getPointBounds } from '../geo/bounds';
 import { unprojectPoint } from '../geo/mercator';
 import { getDistanceMeters, type LatLng } from '../geo/point';
 import { type Bucket, type Buckets, FACETS, getWeightedCenter, listWeightedPoints } from './bucket';
@@ -35,6 +35,15 @@ function listBucketItems(quadkey: string, bucket: Bucket, filter: PlaceFilter): 
 /** The id of each returned cluster is the quadkey of its bucket. */
 export function listMapItems(buckets: Buckets, filter: PlaceFilter): MapItem[] {
   return Object.entries(buckets).flatMap(([quadkey, bucket]) => listBucketItems(quadkey, bucket, filter));
+}
+
+/** Takes `pins` out of `items`, also out of the counts of their buckets, so that they can be drawn separately. */
+export function subtractPins(items: MapItem[], pins: Pin[]): MapItem[] {
+  const includesPin = (item: MapItem, pin: Pin): boolean =>
+    item.pin ? item.id === pin.id : containsPoint(item.bounds, pin);
+  return items
+    .map((item) => ({ ...item, count: item.count - pins.filter((pin) => includesPin(item, pin)).length }))
+    .filter((item) => item.count > 0);
 }
 
 /** True when the places in `bounds` are too close together to separate by zooming. */

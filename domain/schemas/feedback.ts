@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { TEXT_LIMITS } from '../limits';
 import { createParagraphsSchema, mediaUrlSchema, timestampSchema } from './fields';
 
-export const feedbackTextSchema = createParagraphsSchema(TEXT_LIMITS.feedback);
+const feedbackTextSchema = createParagraphsSchema(TEXT_LIMITS.feedback);
 
 export const feedbackRequestSchema = z.object({
   /** Chosen by the client, so that a repeated request stores one record. */

@@ -20,7 +20,6 @@ export const blockSchema = z.object({
   blockedId: z.string(),
   createdAt: timestampSchema,
 });
-export type Block = z.output<typeof blockSchema>;
 
 /** `users/{userId}/feed/{placeId}`. It carries the pin, so the "Following" map reads no places. */
 export const feedEntrySchema = pinSchema.extend({ publishedAt: timestampSchema });
@@ -41,4 +40,3 @@ export type Activity = z.output<typeof activitySchema>;
 
 /** `readMarks/{userId}`. `activityReadAt` is the `createdAt` of the newest entry seen, so never in the future. */
 export const readMarkSchema = z.object({ id: z.string(), ownerId: z.string(), activityReadAt: timestampSchema });
-export type ReadMark = z.output<typeof readMarkSchema>;

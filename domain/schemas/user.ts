@@ -26,7 +26,7 @@ export const handleSchema = z
   // Firestore reserves document ids of this form.
   .refine((handle) => !/^__.*__$/.test(handle), 'A handle can’t both start and end with two underscores.');
 
-export const displayNameSchema = createLineSchema(TEXT_LIMITS.displayName);
+const displayNameSchema = createLineSchema(TEXT_LIMITS.displayName);
 
 export const signUpProfileSchema = z.object({
   handle: handleSchema,

@@ -26,7 +26,7 @@ export function useFeed(): PagedList<FeedEntry> {
   return {
     items,
     isLoading: followedCount > 0 && ((!isLive && isOnline) || nextPageStatus === 'loading'),
-    error: nextPageStatus === 'failed' ? new Failure('offline') : null,
+    error: nextPageStatus === 'failed' || (followedCount > 0 && !isLive && !isOnline) ? new Failure('offline') : null,
     hasMore: fetchNext !== null,
     loadMore() {
       if (nextPageStatus === 'idle') void feed.loadNextPage();

@@ -51,7 +51,7 @@ export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedList
   });
 
   const selectVisible = (items: Item[] = []): Item[] => (isVisible ? items.filter(isVisible) : items);
-  const canLoadMore = hasNextPage && !isFetching && !error;
+  const canLoadMore = isEnabled && hasNextPage && !isFetching && !error;
   const isLastPageHidden = canLoadMore && selectVisible(data?.pages.at(-1)?.items).length === 0;
   useEffect(() => {
     if (isLastPageHidden) void fetchNextPage();

@@ -5,6 +5,7 @@ import { FakeConnection } from '../../test/support/simulation/fake-connection';
 import { FakeServer } from '../../test/support/simulation/fake-server';
 import fixture from '../../test/support/stored-format-1.json';
 import { type Session, startSession } from './session';
+import { useOpenPicker } from './use-open-picker';
 import { usePreferences } from './use-preferences';
 import { useSignInRequest } from './use-sign-in-request';
 import { useTipState } from './use-tip-state';
@@ -38,6 +39,7 @@ afterEach(() => {
 
 test.each([
   ['preferences', usePreferences],
+  ['openPicker', useOpenPicker],
   ['tips', useTipState],
   ['signInRequest', useSignInRequest],
 ])('the device state "%s" of format 1 is read whole', (name, store) => {

@@ -1,6 +1,6 @@
 import { documentFileStore } from '@/services/device/document-file-store';
 import { openDirections } from '@/services/device/hand-off';
-import { readPositionSilently, requestPosition } from '@/services/device/location';
+import { watchPosition, requestPosition } from '@/services/device/location';
 import { storePlacePhoto } from '@/services/device/photo-encoding';
 import { pickPhotos, recoverPickedPhotos } from '@/services/device/photo-picker';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -70,8 +70,8 @@ describe('photos', () => {
 });
 
 describe('location', () => {
-  test('a silent read shows no permission prompt', async () => {
-    expect(await readPositionSilently()).toBeNull();
+  test('watching shows no permission prompt', async () => {
+    expect(await watchPosition(jest.fn())).toBeNull();
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 

@@ -1,3 +1,5 @@
+import * as format from '@/lib/format';
+import { setOpenPicker } from '@/store/use-open-picker';
 import { SIZE } from '@/tamagui.config';
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -99,6 +101,30 @@ test('no picker opens while the release has no media store', async () => {
   expect(ImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
 });
 
+test('the position of a picked photo is offered as the pin', async () => {
+  mockImageDecoder();
+  const exif = { GPSLatitude: 38.7139, GPSLatitudeRef: 'N', GPSLongitude: 9.1334, GPSLongitudeRef: 'W' };
+  jest
+    .mocked(ImagePicker.launchImageLibraryAsync)
+    .mockResolvedValueOnce({ canceled: false, assets: [{ ...HEIC_ASSET, exif }] });
+  await launchApp('/add', { mediaStore: localMediaStore });
+  await pressButton('Library');
+  await pressButton('Use its position');
+  expect(screen.getByText('38.71390, -9.13340')).toBeOnTheScreen();
+});
+
+test('a crashed screen leads back to the map', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const formatInitials = jest.spyOn(format, 'formatInitials').mockImplementation(() => {
+    throw new Error('Injected render error.');
+  });
+  await launchApp('/settings/profile');
+  await pressButton('Go to the map');
+  formatInitials.mockRestore();
+  consoleError.mockRestore();
+  expect(await screen.findByText('Near me')).toBeOnTheScreen();
+});
+
 if (Platform.OS === 'android') {
   test('hardware Back closes the preview card', async () => {
     await openPreviewCard();
@@ -106,10 +132,11 @@ if (Platform.OS === 'android') {
     expect(screen.queryByText('Tiled courtyard')).toBeNull();
   });
 
-  test('the form recovers a photo taken while Android had destroyed the activity', async () => {
+  test('a restart returns to the form with the photo taken while Android had killed the app', async () => {
     mockImageDecoder();
     jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValueOnce({ canceled: false, assets: [HEIC_ASSET] });
-    await launchApp('/add', { mediaStore: localMediaStore });
+    setOpenPicker('/add');
+    await launchApp('/', { mediaStore: localMediaStore });
     expect(await screen.findByLabelText('Photo 1')).toBeOnTheScreen();
   });
 }

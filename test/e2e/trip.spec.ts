@@ -103,15 +103,22 @@ test('a collection exported as GPX reads back with its title as text', async ({ 
 
 test('a shared place carries its title, coordinates and a link that opens it', async ({ openApp }) => {
   const page = await openApp('/place/sample-faro');
-  await getButton(page, 'Share').waitFor();
-  const sharedText = page.evaluate(
-    () => new Promise<string>((resolve) => (navigator.share = async (data) => resolve(String(data?.text)))),
-  );
+  const sharedText = page.waitForEvent('dialog').then(async (dialog) => dialog.dismiss().then(() => dialog.message()));
   await getButton(page, 'Share').click();
-  const lines = (await sharedText).split('\n');
+  const lines = (await sharedText).split('\n').slice(2);
   expect(lines.at(-2)).toMatch(/^-34\.\d{5}, -56\.\d{5}$/);
 
   const recipientPage = await openApp(String(lines.at(-1)), { isFreshInstall: true });
 
   await expect(recipientPage.getByRole('heading', { level: 1 })).toHaveText(lines[0].split(' · ')[0]);
+});
+
+test('the distance and direction of a place follow the traveller', async ({ openApp, writer, origin }) => {
+  const place = await writer.createPlace((await writer.createUser()).id, moveNorth(origin, 500));
+  const page = await openApp(`/place/${place.id}`, { position: origin });
+  await expect(getText(page, '500 m north')).toBeVisible();
+
+  await page.context().setGeolocation({ latitude: moveNorth(origin, 700).lat, longitude: origin.lng });
+
+  await expect(getText(page, '200 m south')).toBeVisible();
 });

@@ -9,7 +9,7 @@ import { purgeAccount } from './purge-account';
 import { purgePlace } from './purge-place';
 
 /** Outlasts ID tokens and trigger retries, and leaves most of the promised 30 days for repeating a failed purge. */
-export const ACCOUNT_PURGE_DELAY_DAYS = 7;
+const ACCOUNT_PURGE_DELAY_DAYS = 7;
 
 function purgeAccounts(context: Context, now: number): Promise<void> {
   const cutoff = Timestamp.fromMillis(now - ACCOUNT_PURGE_DELAY_DAYS * DAY_MS);

@@ -37,7 +37,7 @@ export function FeedScreen(): ReactNode {
   const emptyTitle = useFollowedIds().size > 0 ? 'Nothing from them yet' : 'You aren’t following anyone yet';
   return (
     <Screen isTab title="Feed" actions={<FeedActions />}>
-      {feed.items.length > 0 || feed.isLoading ? (
+      {feed.items.length > 0 || feed.isLoading || feed.error ? (
         <FeedList feed={feed} />
       ) : (
         <ContributorSuggestions

@@ -1,10 +1,12 @@
 import type { MapViewport } from '@/hooks/use-map-viewport';
+import { useRecords } from '@/hooks/use-records';
+import { useScope } from '@/hooks/use-scope';
 import { formatCount } from '@/lib/format';
 import { CATEGORY_LABELS } from '@/lib/labels';
 import type { MapMarker } from '@/services/contracts/map-view';
 import { type Bounds, containsPoint } from '@domain/geo/bounds';
 import { clusterMapItems } from '@domain/map/clustering';
-import { isSingleSpot, type MapItem } from '@domain/map/map-items';
+import { isSingleSpot, type MapItem, subtractPins } from '@domain/map/map-items';
 import type { Pin } from '@domain/map/pin';
 import { uniqBy } from 'lodash-es';
 import { ClusterMarker, DotMarker, PhotoMarker } from './marker-views';
@@ -26,6 +28,7 @@ const Z_INDEX = { pin: 1, cluster: 2, standalone: 3, selected: 4 };
 export function usePlaceMarkers(options: PlaceMarkerOptions): MapMarker[] {
   const { viewport, items, standalonePins, selectedId, onSelectPin, onOpenSpot } = options;
   const { bounds, camera } = viewport;
+  const unsentChanges = useRecords(useScope().ownPlaceChanges).filter((change) => !change.isSent);
 
   function createPinMarker(pin: Pin, zIndex: number): MapMarker {
     const isSelected = pin.id === selectedId;
@@ -59,9 +62,12 @@ export function usePlaceMarkers(options: PlaceMarkerOptions): MapMarker[] {
   }
 
   const visibleStandalonePins = uniqBy(standalonePins, 'id').filter((pin) => containsPoint(bounds, pin));
-  const otherItems = items.filter((item) => !standalonePins.some((pin) => pin.id === item.id));
+  // The server's counts include a place only once it is sent.
+  const countedPins = visibleStandalonePins.filter(
+    (pin) => items.some(({ id }) => id === pin.id) || !unsentChanges.some(({ id }) => id === pin.id),
+  );
   return [
-    ...clusterMapItems(otherItems, bounds, camera.zoom).map((item) =>
+    ...clusterMapItems(subtractPins(items, countedPins), bounds, camera.zoom).map((item) =>
       item.pin ? createPinMarker(item.pin, Z_INDEX.pin) : createClusterMarker(item),
     ),
     ...visibleStandalonePins.map((pin) => createPinMarker(pin, Z_INDEX.standalone)),

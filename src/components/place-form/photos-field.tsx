@@ -1,12 +1,12 @@
 import { useScope } from '@/hooks/use-scope';
-import { showFailure, showInfo } from '@/lib/toast';
+import { showInfo } from '@/lib/toast';
 import { storePlacePhoto } from '@/services/device/photo-encoding';
-import { type PickedPhoto, recoverPickedPhotos } from '@/services/device/photo-picker';
+import type { PickedPhoto } from '@/services/device/photo-picker';
 import { getDraftDirectory } from '@/services/storage/paths';
 import type { LatLng } from '@domain/geo/point';
 import { MAX_PHOTOS } from '@domain/limits';
 import { moveItem } from '@domain/ordering';
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { XStack } from '@tamagui/stacks';
 import { PhotoBadge } from '../place/photo-badge';
@@ -78,14 +78,6 @@ export function PhotosField({ form, placeId, onPhotoPosition }: PhotosFieldProps
   }
 
   const { pickFrom, isProcessing, errorMessage } = usePhotoPicker(freeCount, addPhotos);
-  const addRecoveredPhotos = useEffectEvent(addPhotos);
-  useEffect(
-    () =>
-      void recoverPickedPhotos()
-        .then((recovered) => addRecoveredPhotos(recovered))
-        .catch(showFailure),
-    [],
-  );
 
   return (
     <Field

@@ -1,10 +1,13 @@
 import { useScope } from '@/hooks/use-scope';
 import { describeFailure, FAILURE_MESSAGES } from '@/lib/failure-messages';
 import { showError } from '@/lib/toast';
-import { type PhotoSource, type PickedPhoto, pickPhotos } from '@/services/device/photo-picker';
+import { type PhotoSource, type PickedPhoto, pickPhotos, recoverPickedPhotos } from '@/services/device/photo-picker';
 import { hasFailureCode } from '@/services/failure';
+import { getOpenPicker, setOpenPicker } from '@/store/use-open-picker';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { OPEN_SETTINGS_ACTION } from '../map/use-locate';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { createSettingsAction } from '../map/use-locate';
 import { showMenu } from '../ui/menu';
 
 interface PhotoPicker {
@@ -23,23 +26,37 @@ const OTHER_SOURCES = {
 
 /** Picks up to `maxCount` photos. When one source is denied, it offers the other. */
 export function usePhotoPicker(maxCount: number, onPicked: (photos: PickedPhoto[]) => Promise<void>): PhotoPicker {
-  const { mediaStore } = useScope().services;
+  const { mediaStore, systemUi } = useScope().services;
   const processing = useMutation({ mutationKey: PHOTO_PROCESSING_KEY, mutationFn: onPicked });
-  const picking = useMutation({ mutationFn: (source: PhotoSource) => pickPhotos(source, maxCount) });
+  const pathname = usePathname();
+  const picking = useMutation({
+    mutationFn: (source: PhotoSource) => pickPhotos(source, maxCount),
+    onMutate: () => setOpenPicker(pathname),
+    onSettled: () => setOpenPicker(null),
+  });
+
+  function processPhotos(photos: PickedPhoto[]): void {
+    if (photos.length > 0) processing.mutate(photos);
+  }
+
+  const recoverPhotos = useEffectEvent(() => recoverPickedPhotos().then(processPhotos));
+  useEffect(() => {
+    if (getOpenPicker() !== pathname) return;
+    setOpenPicker(null);
+    void recoverPhotos();
+  }, [pathname]);
 
   function pickFrom(source: PhotoSource): void {
     if (!mediaStore) return showError(FAILURE_MESSAGES.media_unavailable);
     processing.reset();
     picking.mutate(source, {
-      onSuccess(photos) {
-        if (photos.length > 0) processing.mutate(photos);
-      },
+      onSuccess: processPhotos,
       onError(error) {
         if (!hasFailureCode(error, `${source}_denied`)) return;
         const { source: otherSource, title, icon } = OTHER_SOURCES[source];
         showMenu({
           title: describeFailure(error),
-          actions: [{ title, icon, onSelect: () => pickFrom(otherSource) }, OPEN_SETTINGS_ACTION],
+          actions: [{ title, icon, onSelect: () => pickFrom(otherSource) }, createSettingsAction(systemUi)],
         });
       },
     });

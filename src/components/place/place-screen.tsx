@@ -6,7 +6,7 @@ import { formatBearing, formatCount, formatTown, joinDetails } from '@/lib/forma
 import { goBack } from '@/lib/navigation';
 import { createPlaceMessage } from '@/lib/share-messages';
 import { showFailure } from '@/lib/toast';
-import { openDirections, shareText } from '@/services/device/hand-off';
+import { openDirections } from '@/services/device/hand-off';
 import { usePosition } from '@/store/use-position';
 import { SPACE } from '@/tamagui.config';
 import { getBearingDegrees } from '@domain/geo/point';
@@ -78,7 +78,7 @@ export function PlaceScreen({ place }: { place: Place }): ReactNode {
   const insets = useSafeAreaInsets();
   const isUnsent = useRecord(ownPlaceChanges, place.id)?.isSent === false;
   const sharePlace = (): Promise<void> =>
-    shareText(createPlaceMessage(place, services.settings.linkOrigin)).catch(showFailure);
+    services.systemUi.shareText(createPlaceMessage(place, services.settings.linkOrigin)).catch(showFailure);
 
   return (
     <View flex={1} bg="$background">

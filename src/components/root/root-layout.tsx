@@ -2,9 +2,10 @@ import { useBanToast } from '@/hooks/use-ban-toast';
 import { useColors, useColorScheme } from '@/hooks/use-color-scheme';
 import { useOutboxToasts } from '@/hooks/use-outbox-toasts';
 import { useSessionNavigation } from '@/hooks/use-session-navigation';
-import { refreshPosition } from '@/store/use-position';
+import { getOpenPicker } from '@/store/use-open-picker';
+import { trackPosition } from '@/store/use-position';
 import { TrueSheetProvider } from '@lodev09/react-native-true-sheet';
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, type Href, router, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -14,12 +15,18 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { MenuHost } from '../ui/menu';
 import { ToastHost } from './toast-host';
 
-function refreshPositionOnForeground(): () => void {
-  void refreshPosition();
+/** Permission can be granted in Settings while the app is in the background. */
+function trackPositionOnForeground(): () => void {
+  void trackPosition();
   const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void refreshPosition();
+    if (state === 'active') void trackPosition();
   });
   return () => subscription.remove();
+}
+
+function returnToOpenPicker(): void {
+  const pathname = getOpenPicker();
+  if (pathname) router.navigate(pathname as Href);
 }
 
 export function RootLayout(): ReactNode {
@@ -30,7 +37,8 @@ export function RootLayout(): ReactNode {
   const navigatorKey = useSessionNavigation();
   useOutboxToasts();
   useBanToast();
-  useEffect(refreshPositionOnForeground, []);
+  useEffect(trackPositionOnForeground, []);
+  useEffect(returnToOpenPicker, []);
 
   return (
     <GestureHandlerRootView>

@@ -18,6 +18,12 @@ export interface Mailer {
   sendPasswordReset(email: string): Promise<void>;
 }
 
+/** Screens of the operating system. */
+export interface SystemUi {
+  shareText(message: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+}
+
 export interface AppSettings {
   /** Prefix of shared links, without a trailing slash: a place is `${linkOrigin}/place/${id}`. */
   linkOrigin: string;
@@ -35,5 +41,6 @@ export interface Services {
   mediaStore: MediaStore | null;
   mailer: Mailer;
   fileStore: FileStore;
+  systemUi: SystemUi;
   settings: AppSettings;
 }

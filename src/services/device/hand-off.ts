@@ -1,5 +1,6 @@
 import type { LatLng } from '@domain/geo/point';
 import { Linking, Platform, Share } from 'react-native';
+import type { SystemUi } from '../contracts/services';
 
 /** Opens the device's maps app, which routes from the current position to `destination`. */
 export function openDirections(destination: LatLng & { title: string }): Promise<void> {
@@ -13,13 +14,12 @@ export function openDirections(destination: LatLng & { title: string }): Promise
   );
 }
 
-export async function shareText(message: string): Promise<void> {
-  await Share.share({ message });
-}
-
-export async function openSystemSettings(): Promise<void> {
-  await Linking.openSettings();
-}
+export const phoneSystemUi: SystemUi = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  openAppSettings: async () => Linking.openSettings(),
+};
 
 export function openMailComposer(address: string): Promise<void> {
   return Linking.openURL(`mailto:${address}`);

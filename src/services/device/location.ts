@@ -4,26 +4,37 @@ import pTimeout from 'p-timeout';
 import { Failure } from '../failure';
 
 const FIX_TIMEOUT_MS = 15_000;
+const UPDATE_DISTANCE_METERS = 15;
 
-async function readPosition(options: Location.LocationOptions): Promise<LatLng> {
-  try {
-    const { coords } = await pTimeout(Location.getCurrentPositionAsync(options), { milliseconds: FIX_TIMEOUT_MS });
-    return { lat: coords.latitude, lng: coords.longitude };
-  } catch (cause) {
-    throw new Failure('location_unavailable', { cause });
-  }
+function toLatLng({ coords }: Location.LocationObject): LatLng {
+  return { lat: coords.latitude, lng: coords.longitude };
 }
 
 /** Asks for permission when needed. High accuracy selects GPS, which works without a data connection. */
 export async function requestPosition(): Promise<LatLng> {
   const { status } = await Location.requestForegroundPermissionsAsync();
   if (status !== Location.PermissionStatus.GRANTED) throw new Failure('location_denied');
-  return readPosition({ accuracy: Location.Accuracy.High });
+  try {
+    const fix = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+    return toLatLng(await pTimeout(fix, { milliseconds: FIX_TIMEOUT_MS }));
+  } catch (cause) {
+    throw new Failure('location_unavailable', { cause });
+  }
 }
 
-/** Shows no system prompt. Returns null without permission or a fix. */
-export async function readPositionSilently(): Promise<LatLng | null> {
+/**
+ * Reports the position as the device moves, and shows no system prompt. Resolves to null without permission.
+ * The system pauses the updates while the app is in the background.
+ */
+export async function watchPosition(
+  onChange: (position: LatLng) => void,
+): Promise<Location.LocationSubscription | null> {
   const { granted } = await Location.getForegroundPermissionsAsync();
   if (!granted) return null;
-  return readPosition({ accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false }).catch(() => null);
+  const options = {
+    accuracy: Location.Accuracy.High,
+    distanceInterval: UPDATE_DISTANCE_METERS,
+    mayShowUserSettingsDialog: false,
+  };
+  return Location.watchPositionAsync(options, (location) => onChange(toLatLng(location)));
 }

@@ -23,6 +23,11 @@ export function cachePages(scope: AccountScope, { items, fetchNext }: Page<Place
   return { items, fetchNext: fetchNext && (async () => cachePages(scope, await fetchNext())) };
 }
 
+function listDevicePlaces({ caches, ownPlaceChanges }: AccountScope): Place[] {
+  const unchangedPlaces = caches.places.list().filter((place) => place && !ownPlaceChanges.get(place.id));
+  return selectPublishedPlaces([...ownPlaceChanges.list().map((change) => change.place), ...unchangedPlaces]);
+}
+
 /** Answers from the server, or from the places on the device when the server is unreachable. */
 async function fetchOrSelectCached(
   scope: AccountScope,
@@ -34,7 +39,7 @@ async function fetchOrSelectCached(
   } catch (error) {
     if (!hasFailureCode(error, 'offline')) throw error;
   }
-  return { items: selectFromCache(selectPublishedPlaces(scope.caches.places.list())), fetchNext: null };
+  return { items: selectFromCache(listDevicePlaces(scope)), fetchNext: null };
 }
 
 function selectListItems<Item extends LatLng & Pick<Place, 'ownerId' | 'category' | 'tags'>>(

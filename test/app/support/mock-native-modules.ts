@@ -40,6 +40,7 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'undetermined', granted: false })),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+  watchPositionAsync: jest.fn(async () => ({ remove: jest.fn() })),
   getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: 38.71, longitude: -9.13 } })),
 }));
 jest.mock('react-native-safe-area-context', () => ({

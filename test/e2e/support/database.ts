@@ -3,7 +3,7 @@ import { getAdminContext } from '../../support/admin';
 
 export const { firestore, auth } = getAdminContext();
 
-export async function readDocument(path: string) {
+async function readDocument(path: string) {
   return (await firestore.doc(path).get()).data();
 }
 
