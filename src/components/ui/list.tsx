@@ -9,6 +9,7 @@ import { View } from '@tamagui/core';
 import { Button } from './button';
 import { ErrorState } from './empty-state';
 import { Notice } from './notice';
+import { PauseWhenHidden } from './pause-when-hidden';
 import { SkeletonRows } from './skeleton';
 
 type ListSource<Item> = Pick<PagedList<Item>, 'items'> & Partial<PagedList<Item>>;
@@ -48,33 +49,39 @@ export function List<Item extends string | { id: string }>({
   ...props
 }: ListProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
+  // Hidden rows measure 0, and FlashList would mount all of them in its attempt to fill the viewport.
   return (
-    <FlashList
-      data={source.items}
-      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-      renderItem={({ item, index }) => (
-        <View p="$xs" grow={1}>
-          {renderItem(item, index)}
-        </View>
-      )}
-      ListHeaderComponent={
-        header ? (
-          <View p="$xs" gap="$sm">
-            {header}
+    <PauseWhenHidden>
+      <FlashList
+        data={source.items}
+        keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+        renderItem={({ item, index }) => (
+          <View p="$xs" grow={1}>
+            {renderItem(item, index)}
           </View>
-        ) : null
-      }
-      ListFooterComponent={
-        <View p="$xs">
-          <ListFooter source={source} empty={empty} />
-        </View>
-      }
-      onEndReached={source.loadMore}
-      contentContainerStyle={{ paddingHorizontal: SPACE.sm, paddingBottom: (bottomInset ?? insets.bottom) + SPACE.md }}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      {...props}
-    />
+        )}
+        ListHeaderComponent={
+          header ? (
+            <View p="$xs" gap="$sm">
+              {header}
+            </View>
+          ) : null
+        }
+        ListFooterComponent={
+          <View p="$xs">
+            <ListFooter source={source} empty={empty} />
+          </View>
+        }
+        onEndReached={source.loadMore}
+        contentContainerStyle={{
+          paddingHorizontal: SPACE.sm,
+          paddingBottom: (bottomInset ?? insets.bottom) + SPACE.md,
+        }}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        {...props}
+      />
+    </PauseWhenHidden>
   );
 }

@@ -46,6 +46,7 @@ export const test = base.extend<Fixtures>({
     for (const page of pages) await page.context().close();
     expect(consoleProblems).toEqual([]);
   },
+  /* eslint-disable no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern. */
   writer: ({}, provide) => provide(new ClientWriter(getAdminContext())),
   origin: ({}, provide) => provide({ lat: round(random(-60, -35, true), 4), lng: round(random(-165, -90, true), 4) }),
 });
