@@ -127,3 +127,17 @@ test('a saved place that is deleted stays as "No longer available", without its 
   await expect(getText(page, 'No longer available')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(place.story);
 });
+
+test('a list that shrinks behind another screen is right after going back', async ({ openApp, writer, origin }) => {
+  const user = await writer.createUser();
+  for (const title of ['Kept place', 'Dropped place']) {
+    await writer.savePlace(user.id, (await writer.createPlace(user.id, { ...origin, title })).id);
+  }
+  const page = await openApp(`/collection/${user.id}_default`, { user });
+  await getText(page, 'Dropped place').click();
+
+  await getButton(page, 'Saved').click();
+  await goBack(page);
+
+  await expect(getPlaceRows(page)).toHaveText([/Kept place/]);
+});

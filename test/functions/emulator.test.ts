@@ -58,7 +58,7 @@ test('deleting a place removes its file from the dev server', async () => {
 
 test('sendFeedback accepts a guest', async () => {
   const request = { id: randomUUID(), text: 'Sent by a guest.', screenshotUrl: null, appVersion: '1.0.0' };
-  await context.firestore.recursiveDelete(context.firestore.collection('feedbackLimits'));
+  for (const limit of await context.firestore.collection('feedbackLimits').listDocuments()) await limit.delete();
   await callFunction('sendFeedback', null, request);
   await waitForFields(`feedback/${request.id}`, { userId: null, text: request.text });
 });

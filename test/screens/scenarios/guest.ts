@@ -20,10 +20,10 @@ export const showOnboarding: Scenario = async ({ openApp, capture }) => {
 };
 
 export const showDiscovery: Scenario = async ({ openApp, capture }) => {
-  const page = await openApp('/', { position: OLD_TOWN, camera: { ...SAMPLE_CAMERA, zoom: 13.3 } });
+  const page = await openApp('/', { position: OLD_TOWN, camera: SAMPLE_CAMERA });
   await getButton(page, 'Dismiss tip').click();
   await capture(page, 'map', getPin(page, 'places'));
-  await getPin(page, 'Reus').click();
+  await getPin(page, 'projection booth').click();
   await capture(page, 'map-preview', page.getByTestId('place-card'));
   await getButton(page, 'Mood').click();
   await capture(page, 'map-moods', 'Adventurous');
