@@ -7,7 +7,7 @@ import { matchesFilter, type PlaceFilter } from '@domain/map/filter';
 import { createPinItem, listMapItems, type MapItem } from '@domain/map/map-items';
 import { mergeOfflineItems } from '@domain/map/offline-items';
 import { createPin } from '@domain/map/pin';
-import { useEffect, useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useHasLasted } from './use-has-lasted';
 import { useIsOnline, useScope } from './use-scope';
@@ -56,8 +56,9 @@ export function useCellItems(
   const viewKey = bounds ? listViewCellIds(bounds).join() : '';
   const cellIds = useMemo(() => viewKey.split(',').filter(Boolean), [viewKey]);
 
-  useEffect(() => cellSubscriptions.watchCells(cellIds), [cellSubscriptions, cellIds]);
-  useEffect(() => () => cellSubscriptions.watchCells([]), [cellSubscriptions]);
+  // A layout effect, so that cached pins are in the first frame.
+  useLayoutEffect(() => cellSubscriptions.watchCells(cellIds), [cellSubscriptions, cellIds]);
+  useLayoutEffect(() => () => cellSubscriptions.watchCells([]), [cellSubscriptions]);
 
   const cells = useStore(cellSubscriptions.cells);
   const isComplete = cellIds.every((cellId) => cellId in cells);

@@ -25,7 +25,7 @@ export function useAllSaves(): SavedPlace[] {
 }
 
 export function useCollectionSaves(collectionId: string): SavedPlace[] {
-  const saves = useRecords(useScope().savedPlaces);
+  const saves = useAllSaves();
   return useMemo(() => selectCollectionSaves(saves, collectionId), [saves, collectionId]);
 }
 

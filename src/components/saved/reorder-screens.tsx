@@ -1,7 +1,8 @@
-import { useCollections, useCollectionSaves } from '@/hooks/use-saved';
+import { useRecords } from '@/hooks/use-records';
+import { useCollections } from '@/hooks/use-saved';
 import { useScope } from '@/hooks/use-scope';
 import { goBack } from '@/lib/navigation';
-import { moveCollection, moveSavedPlace } from '@/store/actions/saved';
+import { moveCollection, moveSavedPlace, selectCollectionSaves } from '@/store/actions/saved';
 import type { Collection } from '@domain/schemas/saved';
 import type { ReactNode } from 'react';
 import { Button } from '../ui/button';
@@ -26,7 +27,8 @@ export function ReorderCollectionsScreen(): ReactNode {
 
 export function ReorderPlacesScreen({ collection }: { collection: Collection }): ReactNode {
   const scope = useScope();
-  const saves = useCollectionSaves(collection.id);
+  // Not deferred: a dropped row must stay where it was dropped.
+  const saves = selectCollectionSaves(useRecords(scope.savedPlaces), collection.id);
   return (
     <Screen title="Reorder places" actions={DONE_BUTTON}>
       <ReorderList

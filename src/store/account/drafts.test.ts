@@ -1,3 +1,4 @@
+import { SEND_DELAY_MS } from '@/store/account/outbox';
 import { placeFormSchema } from '@domain/schemas/draft';
 import {
   addDraft,
@@ -109,7 +110,7 @@ test('the clean-up of a discarded edit waits for its commit in flight', async ()
   const placeId = await submitEdit();
   const commit = await phone.answerRequests('commit');
   discardSubmission(placeId);
-  await jest.advanceTimersByTimeAsync(10);
+  await jest.advanceTimersByTimeAsync(SEND_DELAY_MS);
   expect(phone.connection.listRequests()).toEqual([commit]);
 });
 

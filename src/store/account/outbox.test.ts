@@ -1,3 +1,4 @@
+import { SEND_DELAY_MS } from '@/store/account/outbox';
 import type { Operation } from '@/services/outbox/operation';
 import { submitNewPlace } from '../../../test/support/place-drafts';
 import { SimulatedPhone } from '../../../test/support/simulation/simulated-phone';
@@ -21,7 +22,7 @@ async function listRequestKindsAfter(durationMs: number) {
 
 async function loseNextWrite() {
   (await phone.answerRequests('mutation')).finish('request_lost');
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(SEND_DELAY_MS);
 }
 
 test('a later change to a document merges into its waiting entry', () => {
@@ -35,13 +36,13 @@ test('a change to a document that is in flight waits in a new entry', async () =
   await phone.answerRequests('mutation');
   unsavePlace(phone.scope, PLACE, 'ana_default');
   expect(phone.scope.outbox.list()).toHaveLength(2);
-  expect(await listRequestKindsAfter(10)).toEqual(['mutation']);
+  expect(await listRequestKindsAfter(SEND_DELAY_MS)).toEqual(['mutation']);
 });
 
 test('a save does not wait for an upload', async () => {
   submitNewPlace(phone.scope);
   savePlace(phone.scope, PLACE);
-  expect((await listRequestKindsAfter(10)).sort()).toEqual(['mutation', 'upload']);
+  expect((await listRequestKindsAfter(SEND_DELAY_MS)).sort()).toEqual(['mutation', 'upload']);
 });
 
 test('a lost request is sent again after its backoff', async () => {
@@ -56,7 +57,7 @@ test('a reconnect skips the backoff', async () => {
   await loseNextWrite();
   phone.setOnline(false);
   phone.setOnline(true);
-  expect(await listRequestKindsAfter(10)).toEqual(['mutation']);
+  expect(await listRequestKindsAfter(SEND_DELAY_MS)).toEqual(['mutation']);
 });
 
 test('a sent change stays visible before the listener reports it', async () => {

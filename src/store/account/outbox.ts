@@ -23,6 +23,8 @@ export interface Outbox extends Pick<ReadableTable<OutboxEntry>, 'list' | 'subsc
 
 /** The device's clock can change during a wait, and a delay over 2^31 ms makes `setTimeout` fire at once. */
 const MAX_TIMER_DELAY_MS = 60_000;
+/** Two frames. A write makes the SDK recompute every open query, and the change must be drawn before that. */
+export const SEND_DELAY_MS = 32;
 
 export function createOutbox(context: ScopeContext, sendOperation: SendOperation): Outbox {
   const table = createTableStore(context.storage, 'outbox', outboxEntrySchema);
@@ -99,7 +101,7 @@ export function createOutbox(context: ScopeContext, sendOperation: SendOperation
   }
 
   table.subscribe(invalidate);
-  subscribe(() => scheduleSending(0));
+  subscribe(() => scheduleSending(SEND_DELAY_MS));
   addScopeCleanup(context, watchReconnects(context.connectivity, skipBackoff));
   addScopeCleanup(context, () => {
     clearTimeout(timer);

@@ -10,6 +10,8 @@ import { addScopeCleanup, type ScopeContext } from './scope-context';
 import type { SyncedTable } from './synced-table';
 
 const SYNC_DELAY_MS = 300;
+/** The first run parses every saved place, which must not delay the first screen. */
+const FIRST_SYNC_DELAY_MS = 3000;
 const RETRY_DELAY_MS = 60_000;
 const READ_BATCH_SIZE = 50;
 
@@ -57,12 +59,13 @@ export function startSavedPlaceSync(
 
   const scheduleSync = debounce(runSync, SYNC_DELAY_MS);
   const scheduleRetry = debounce(runSync, RETRY_DELAY_MS);
+  const firstSyncTimer = setTimeout(runSync, FIRST_SYNC_DELAY_MS);
   const cleanups = [
+    () => clearTimeout(firstSyncTimer),
     savedPlaces.subscribe(scheduleSync),
     watchReconnects(context.connectivity, scheduleSync),
     scheduleSync.cancel,
     scheduleRetry.cancel,
   ];
   for (const cleanup of cleanups) addScopeCleanup(context, cleanup);
-  void scheduleSync();
 }

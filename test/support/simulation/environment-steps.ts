@@ -1,3 +1,4 @@
+import { SEND_DELAY_MS } from '@/store/account/outbox';
 import type { Outcome } from './fake-connection';
 import { type Model, pickItem, type Step } from './model';
 import { USER_IDS } from './simulated-phone';
@@ -7,7 +8,7 @@ const LOST_OUTCOMES = ['request_lost', 'reply_lost'] as const;
 const getOtherUserId = ({ phone }: Model) => USER_IDS.find((userId) => userId !== phone.scope.userId)!;
 
 /** Runs what the last event started, and restarts the app when that reached a scheduled kill. */
-export async function runPendingWork(model: Model, durationMs = 1): Promise<void> {
+export async function runPendingWork(model: Model, durationMs = SEND_DELAY_MS): Promise<void> {
   await jest.advanceTimersByTimeAsync(durationMs);
   model.collectStoredUploads();
   if (model.phone.isKilled) model.phone.restart();

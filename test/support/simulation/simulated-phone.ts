@@ -1,3 +1,4 @@
+import { SEND_DELAY_MS } from '@/store/account/outbox';
 import type { Services } from '@/services/contracts/services';
 import { type AccountScope, createAccountScope } from '@/store/account/account-scope';
 import { createConnectivity } from '@/store/core/connectivity';
@@ -66,7 +67,7 @@ export class SimulatedPhone {
   /** Answers requests in order. It stops at the first of `stopKind`, which it returns, or when none is left. */
   async answerRequests(stopKind?: string) {
     for (let requestCount = 0; requestCount < MAX_SETTLE_REQUESTS; requestCount++) {
-      await jest.advanceTimersByTimeAsync(10);
+      await jest.advanceTimersByTimeAsync(SEND_DELAY_MS);
       const [request] = this.connection.listRequests();
       if (!request || request.kind === stopKind || this.isKilled) return request;
       request.finish('answered');
