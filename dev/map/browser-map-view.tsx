@@ -68,7 +68,7 @@ function BrowserMapView({ ref, devServerOrigin, ...props }: MapViewProps & { dev
   );
 }
 
-/** Returns the browser's stand-in for the Google map: MapLibre on tiles from the dev server. */
+/** Returns the browser's map view: MapLibre on tiles from the dev server. */
 export function createBrowserMapView(devServerOrigin: string): ComponentType<MapViewProps> {
   return function DevServerMapView(props: MapViewProps): ReactNode {
     return <BrowserMapView {...props} devServerOrigin={devServerOrigin} />;
