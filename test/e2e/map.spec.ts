@@ -17,7 +17,7 @@ test('a cluster zooms in until it splits', async ({ openApp, writer, origin }) =
   const owner = await writer.createUser();
   await writer.createPlace(owner.id, { ...origin, title: 'South gate' });
   await writer.createPlace(owner.id, { ...moveNorth(origin, 300), title: 'North gate' });
-  const page = await openApp('/', { camera: { ...origin, zoom: 9 } });
+  const page = await openApp('/', { camera: { ...origin, zoom: 12 } });
 
   await getPin(page, '2 places').click();
 
@@ -138,8 +138,8 @@ test('Surprise me leaves an empty view for a place', async ({ openApp }) => {
   await expect(page.getByTestId('place-card')).toContainText('Stays');
 });
 
-test('the last view returns at the next start', async ({ openApp, origin }) => {
-  const page = await openApp('/', { camera: { ...origin, zoom: 8 } });
+test('the last view returns at the next start', async ({ openApp }) => {
+  const page = await openApp('/', { camera: { lat: 0, lng: -30, zoom: 8 } });
   await page.getByTestId('map-view').dblclick({ position: { x: 80, y: 500 } });
   await expect.poll(async () => (await readCamera(page)).zoom).toBeCloseTo(9);
   const camera = await readCamera(page);

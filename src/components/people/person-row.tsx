@@ -15,7 +15,7 @@ import { Avatar } from './avatar';
 import { FollowButton } from './follow-button';
 
 /** With less room than this beside it, a row's button moves to its own line. */
-const MIN_LINK_WIDTH = 190;
+const MIN_LINK_WIDTH = 175;
 
 /** The avatar and name of `user` over one line of `caption`. It opens their profile. */
 export function PersonLink({ user, caption }: { user: UserSummary; caption: string }): ReactNode {

@@ -40,7 +40,7 @@ export const showLongText: Scenario = async ({ openApp, writer, origin, capture 
     city: createLongText('city'),
     tags: [createLongText('tag')],
   };
-  const place = await writer.createPlace(author.id, { ...moveNorth(origin, 150), ...longContent });
+  const place = await writer.createPlace(author.id, { ...moveNorth(origin, -40), ...longContent });
   await writer.createPlace(author.id, { ...moveNorth(origin, -300), ...ARABIC, category: 'cafe_bar' });
   await writer.savePlace(
     moderator.id,
@@ -72,12 +72,22 @@ export const showLongText: Scenario = async ({ openApp, writer, origin, capture 
   await capture(page, 'long-menu', 'Add to a collection');
   await chooseAction(page, 'Add to a collection');
   await capture(page, 'long-collection-picker', 'Want to go');
+  await goBack(page);
+  await getButton(page, 'Been here?').click();
+  await capture(page, 'visit', 'Keep it private');
+  await goBack(page);
+  await getButton(page, 'More').click();
+  await chooseAction(page, 'Report');
+  await capture(page, 'report', 'Wrong location');
   await page.goto('/moderation');
   await capture(page, 'moderation', page.getByTestId('moderation-case'));
   await getButton(page.getByTestId('moderation-case').filter({ hasText: handle }), 'Hide').click();
   await getText(page, /^Hidden$/).waitFor();
+  await getText(page, /^Hidden$/).waitFor({ state: 'hidden' });
   await openTab(page, 'History');
   await capture(page, 'moderation-history', 'Restore');
+  await openTab(page, 'Feedback');
+  await capture(page, 'moderation-feedback', /No feedback yet|Version/);
 };
 
 export const showOffline: Scenario = async ({ openApp, capture }) => {
@@ -87,6 +97,8 @@ export const showOffline: Scenario = async ({ openApp, capture }) => {
   await fillPlaceForm(page, 'The fig tree');
   await setFlightMode(page, true);
   await getButton(page, 'Save').click();
+  await getText(page, 'Kept as a draft').waitFor();
+  await getText(page, 'Kept as a draft').waitFor({ state: 'hidden' });
   await capture(page, 'offline-map', getOfflineBanner(page));
   await openTab(page, 'Saved');
   await capture(page, 'offline-saved', '1 change waiting');
