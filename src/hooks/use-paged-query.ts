@@ -65,6 +65,8 @@ export function usePagedQuery<Item>(options: PagedQueryOptions<Item>): PagedList
     loadMore() {
       if (canLoadMore) void fetchNextPage();
     },
-    retry: () => void (isFetchNextPageError ? fetchNextPage() : refetch()),
+    retry() {
+      if (isEnabled) void (isFetchNextPageError ? fetchNextPage() : refetch());
+    },
   };
 }

@@ -13,9 +13,7 @@ export function usePlaceList(options: Omit<PagedQueryOptions<Place>, 'isVisible'
   const changes = useRecords(ownPlaceChanges);
   const list = usePagedQuery({ ...options, isVisible: (place) => !blockedIds.has(place.ownerId) });
 
-  const refreshList = useEffectEvent(() => {
-    if (options.isEnabled !== false) list.retry();
-  });
+  const refreshList = useEffectEvent(() => list.retry());
   useEffect(
     () =>
       outbox.addListener(({ type, entry }) => {

@@ -49,7 +49,6 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import MapPinOffIcon from 'lucide-react-native/icons/map-pin-off';
 import MessageSquareIcon from 'lucide-react-native/icons/message-square';
-import MoonIcon from 'lucide-react-native/icons/moon';
 import NavigationIcon from 'lucide-react-native/icons/navigation';
 import NewspaperIcon from 'lucide-react-native/icons/newspaper';
 import PencilIcon from 'lucide-react-native/icons/pencil';
@@ -68,7 +67,6 @@ import Trash2Icon from 'lucide-react-native/icons/trash-2';
 import TreesIcon from 'lucide-react-native/icons/trees';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import UserIcon from 'lucide-react-native/icons/user';
-import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import UserSearchIcon from 'lucide-react-native/icons/user-search';
 import UsersIcon from 'lucide-react-native/icons/users';
 import XIcon from 'lucide-react-native/icons/x';
@@ -124,7 +122,6 @@ export const ICONS = {
   'map-pin': MapPinIcon,
   'map-pin-off': MapPinOffIcon,
   'message-square': MessageSquareIcon,
-  moon: MoonIcon,
   navigation: NavigationIcon,
   newspaper: NewspaperIcon,
   pencil: PencilIcon,
@@ -143,7 +140,6 @@ export const ICONS = {
   trees: TreesIcon,
   'triangle-alert': TriangleAlertIcon,
   user: UserIcon,
-  'user-plus': UserPlusIcon,
   'user-search': UserSearchIcon,
   users: UsersIcon,
   x: XIcon,
