@@ -6,8 +6,8 @@ import type { FirebaseClients } from '../contracts/services';
 
 /**
  * Returns the photos that the server records for `placeId`, or null when the place is missing or deleted.
- * Files are removed on this result, so it rejects on any unreadable document, and it reads in a transaction:
- * `getDocFromServer` can answer from an open listener that has not received the latest commit.
+ * Files are removed on this result, so it rejects on any unreadable document, and it reads in a transaction for the
+ * same reason as `fetchCommittedDocument`.
  */
 export function fetchCommittedPhotos({ firestore }: FirebaseClients, placeId: string): Promise<PlaceImage[] | null> {
   return runTransaction(firestore, async (transaction) => {

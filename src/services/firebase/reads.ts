@@ -10,6 +10,7 @@ import {
   query,
   type Query,
   type QuerySnapshot,
+  runTransaction,
   startAfter,
 } from 'firebase/firestore';
 import type { z } from 'zod';
@@ -41,17 +42,30 @@ function createPage<Item>(
   return { items: parseDocuments(snapshot, schema), fetchNext: snapshot.size === pageSize ? fetchNext : null };
 }
 
-/** Returns null when the document is missing or the rules hide it. */
-export async function fetchDocument<Value>(
-  reference: DocumentReference,
-  schema: z.ZodType<Value>,
-): Promise<Value | null> {
+async function parseRead<Value>(read: Promise<DocumentSnapshot>, schema: z.ZodType<Value>): Promise<Value | null> {
   try {
-    return parseDocument(await getDocFromServer(reference), schema);
+    return parseDocument(await read, schema);
   } catch (error) {
     if (hasFailureCode(error, 'permission_denied')) return null;
     throw error;
   }
+}
+
+/** Returns null when the document is missing or the rules hide it. */
+export function fetchDocument<Value>(reference: DocumentReference, schema: z.ZodType<Value>): Promise<Value | null> {
+  return parseRead(getDocFromServer(reference), schema);
+}
+
+/**
+ * Like `fetchDocument`, but never older than the reply to an earlier write. It reads in a transaction, because
+ * `getDocFromServer` answers from an open listener of the document, which can lag behind the latest commit.
+ */
+export function fetchCommittedDocument<Value>(
+  reference: DocumentReference,
+  schema: z.ZodType<Value>,
+): Promise<Value | null> {
+  const read = runTransaction(reference.firestore, (transaction) => transaction.get(reference));
+  return parseRead(read, schema);
 }
 
 export async function fetchDocuments<Item>(source: Query, schema: z.ZodType<Item>, maxCount?: number): Promise<Item[]> {

@@ -5,13 +5,13 @@ import type { FakeConnection } from './fake-connection';
 import type { Write } from './fake-server';
 
 interface Reference {
-  connection: FakeConnection;
+  firestore: FakeConnection;
   path: string;
   /** The field values that a query requires. A document has none. */
   filter?: DocumentData;
 }
 
-export const doc = (connection: FakeConnection, ...segments: string[]) => ({ connection, path: segments.join('/') });
+export const doc = (firestore: FakeConnection, ...segments: string[]) => ({ firestore, path: segments.join('/') });
 export const collection = doc;
 export const where = (field: string, _operator: '==', value: unknown) => ({ [field]: value });
 export const orderBy = () => ({});
@@ -23,24 +23,24 @@ export function query(source: Reference, ...filters: DocumentData[]): Reference 
   return { ...source, filter: Object.assign({}, source.filter, ...filters) };
 }
 
-function readDocument({ connection, path }: Reference) {
-  const data = connection.server.documents.get(path);
+function readDocument({ firestore, path }: Reference) {
+  const data = firestore.server.documents.get(path);
   return { id: path.split('/').at(-1), exists: () => Boolean(data), data: () => data, metadata: { fromCache: false } };
 }
 
 export function getDocFromServer(reference: Reference) {
-  return reference.connection.sendRequest('read', () => readDocument(reference));
+  return reference.firestore.sendRequest('read', () => readDocument(reference));
 }
 
-export function setDoc({ connection, path }: Reference, data: DocumentData | null) {
-  return connection.sendRequest('mutation', (userId) => connection.server.commit(userId, [{ path, data }]));
+export function setDoc({ firestore, path }: Reference, data: DocumentData | null) {
+  return firestore.sendRequest('mutation', (userId) => firestore.server.commit(userId, [{ path, data }]));
 }
 
 export const deleteDoc = (reference: Reference) => setDoc(reference, null);
 
 /** The commit fails when a document that the transaction read has changed since. */
-export async function runTransaction(connection: FakeConnection, update: (transaction: object) => Promise<unknown>) {
-  const { server } = connection;
+export async function runTransaction(firestore: FakeConnection, update: (transaction: object) => Promise<unknown>) {
+  const { server } = firestore;
   const reads: { path: string; data: DocumentData | undefined }[] = [];
   const writes: Write[] = [];
   const addWrite = ({ path }: Reference, data: DocumentData | null = null) => writes.push({ path, data });
@@ -58,13 +58,13 @@ export async function runTransaction(connection: FakeConnection, update: (transa
   }
 
   const result = await update({ get: addRead, set: addWrite, update: addWrite, delete: addWrite });
-  if (writes.length > 0) await connection.sendRequest('commit', commitWrites);
+  if (writes.length > 0) await firestore.sendRequest('commit', commitWrites);
   return result;
 }
 
 export function onSnapshot(source: Reference, _options: object, onNext: (snapshot: object) => void) {
-  const { connection, filter } = source;
-  const { server } = connection;
+  const { firestore, filter } = source;
+  const { server } = firestore;
   let knownPaths: string[] = [];
 
   function sendSnapshot() {
@@ -72,12 +72,12 @@ export function onSnapshot(source: Reference, _options: object, onNext: (snapsho
     const paths = server.listPaths(`${source.path}/`).filter((path) => isMatch(server.documents.get(path)!, filter));
     const changes = union(knownPaths, paths).map((path) => ({
       type: paths.includes(path) ? 'modified' : 'removed',
-      doc: readDocument({ connection, path }),
+      doc: readDocument({ firestore, path }),
     }));
     knownPaths = paths;
     onNext({ docChanges: () => changes, docs: [], metadata: { fromCache: false } });
   }
 
-  connection.snapshotSenders.add(sendSnapshot);
-  return () => connection.snapshotSenders.delete(sendSnapshot);
+  firestore.snapshotSenders.add(sendSnapshot);
+  return () => firestore.snapshotSenders.delete(sendSnapshot);
 }
