@@ -20,3 +20,7 @@ test('a subtracted pin is removed, and a neighbour on its spot stays', () => {
 test('a subtracted pin lowers the count of the cluster that contains it', () => {
   expect(subtractPins([CLUSTER], [PIN, { ...PIN, id: 'outside', lat: 3 }])).toEqual([{ ...CLUSTER, count: 4 }]);
 });
+
+test('a subtracted pin that has its own item leaves the cluster around it as it is', () => {
+  expect(subtractPins([CLUSTER, createPinItem(PIN)], [PIN])).toEqual([CLUSTER]);
+});

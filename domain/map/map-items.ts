@@ -37,12 +37,16 @@ export function listMapItems(buckets: Buckets, filter: PlaceFilter): MapItem[] {
   return Object.entries(buckets).flatMap(([quadkey, bucket]) => listBucketItems(quadkey, bucket, filter));
 }
 
-/** Takes `pins` out of `items`, also out of the counts of their buckets, so that they can be drawn separately. */
+/** Returns the item of `pin` itself or, when it has none, the cluster that counts it. */
+function findItemOfPin(items: MapItem[], pin: Pin): MapItem | undefined {
+  return items.find(({ id }) => id === pin.id) ?? items.find((item) => !item.pin && containsPoint(item.bounds, pin));
+}
+
+/** Takes `pins` out of `items`, also out of the counts of their buckets. */
 export function subtractPins(items: MapItem[], pins: Pin[]): MapItem[] {
-  const includesPin = (item: MapItem, pin: Pin): boolean =>
-    item.pin ? item.id === pin.id : containsPoint(item.bounds, pin);
+  const itemsOfPins = pins.map((pin) => findItemOfPin(items, pin));
   return items
-    .map((item) => ({ ...item, count: item.count - pins.filter((pin) => includesPin(item, pin)).length }))
+    .map((item) => ({ ...item, count: item.count - itemsOfPins.filter((other) => other === item).length }))
     .filter((item) => item.count > 0);
 }
 

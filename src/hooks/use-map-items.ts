@@ -1,18 +1,21 @@
 import { fetchFeedInBounds, MAX_FEED_ENTRIES_PER_VIEW } from '@/services/api/feed';
 import { selectPublishedPlaces } from '@/store/account/caches';
 import type { MapFilter } from '@/store/account/map-selection';
+import type { OwnPlaceChange } from '@/store/account/own-place-changes';
 import type { Bounds } from '@domain/geo/bounds';
 import { matchesFilter } from '@domain/map/filter';
-import { createPinItem } from '@domain/map/map-items';
+import { createPinItem, type MapItem, subtractPins } from '@domain/map/map-items';
 import { createPin, type Pin } from '@domain/map/pin';
+import type { Place } from '@domain/schemas/place';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { differenceBy, map } from 'lodash-es';
 import { listDeviceItems, type MapItems, useCellItems } from './use-cell-items';
 import { useRecords } from './use-records';
 import { useBlockedIds, useFollowedIds } from './use-relations';
 import { useIsOnline, useScope } from './use-scope';
 
 export interface MapContent extends MapItems {
-  /** The account's just-added or just-edited places, which the counts in `items` may not include yet. */
+  /** The account's just-added or just-edited places, which are also in `items`. */
   ownPins: Pin[];
   /** True when followed people have more places in view than one query returns. */
   isTruncated: boolean;
@@ -44,6 +47,18 @@ function useFollowedItems(bounds: Bounds, filter: MapFilter): Omit<MapContent, '
   };
 }
 
+function listMatchingPins(places: (Place | null)[], filter: MapFilter): Pin[] {
+  return selectPublishedPlaces(places)
+    .filter((place) => matchesFilter(place, filter))
+    .map(createPin);
+}
+
+/** Takes the server's version of each changed place out of `items`. */
+function omitChangedPlaces(items: MapItem[], changes: OwnPlaceChange[], filter: MapFilter): MapItem[] {
+  const countedPins = listMatchingPins(map(changes, 'countedPlace'), filter);
+  return differenceBy(subtractPins(items, countedPins), changes, 'id');
+}
+
 /** The unclustered content of the main map for `bounds`. */
 export function useMapItems(bounds: Bounds, filter: MapFilter): MapContent {
   const { cellSubscriptions, ownPlaceChanges } = useScope();
@@ -53,11 +68,11 @@ export function useMapItems(bounds: Bounds, filter: MapFilter): MapContent {
   const blockedIds = useBlockedIds();
   if (filter.isFollowingOnly) return { ...followedItems, ownPins: [] };
 
-  const changedIds = new Set(changes.map((change) => change.id));
-  const ownPlaces = selectPublishedPlaces(changes.map((change) => change.place));
+  const unblockedItems = cellItems.items.filter(({ pin }) => !pin || !blockedIds.has(pin.ownerId));
+  const ownPins = listMatchingPins(map(changes, 'place'), filter);
   return {
-    items: cellItems.items.filter(({ pin }) => !pin || !(blockedIds.has(pin.ownerId) || changedIds.has(pin.id))),
-    ownPins: ownPlaces.filter((place) => matchesFilter(place, filter)).map(createPin),
+    items: [...omitChangedPlaces(unblockedItems, changes, filter), ...ownPins.map(createPinItem)],
+    ownPins,
     isComplete: cellItems.isComplete,
     isTruncated: false,
   };

@@ -11,6 +11,7 @@ import {
   readCamera,
   readTextsTopToBottom,
 } from './support/actions';
+import { setFlightMode } from './support/device';
 import { expect, test } from './support/fixtures';
 
 test('a cluster zooms in until it splits', async ({ openApp, writer, origin }) => {
@@ -33,6 +34,21 @@ test('places on one spot open as a list', async ({ openApp, writer, origin }) =>
   await getPin(page, '5 places').click();
 
   await expect(getPlaceRows(page)).toHaveCount(5);
+});
+
+test('a cluster stops counting a place as soon as its author deletes it', async ({ openApp, writer, origin }) => {
+  const user = await writer.createUser();
+  for (const floor of range(5)) await writer.createPlace(user.id, { ...origin, id: `${user.id}-${floor}` });
+  const page = await openApp('/', { user, position: origin });
+  await expect(getPin(page, '5 places')).toBeVisible();
+  await page.goto(`/place/${user.id}-0`);
+  await getButton(page, 'More').click();
+  await setFlightMode(page, true);
+
+  await chooseAction(page, 'Delete');
+  await chooseAction(page, 'Delete place');
+
+  await expect(getPin(page, '4 places')).toBeVisible();
 });
 
 test('a view across 180° shows the places on both sides', async ({ openApp, writer, origin }) => {

@@ -1,6 +1,4 @@
 import type { MapViewport } from '@/hooks/use-map-viewport';
-import { useRecords } from '@/hooks/use-records';
-import { useScope } from '@/hooks/use-scope';
 import { formatCount } from '@/lib/format';
 import { CATEGORY_LABELS } from '@/lib/labels';
 import type { MapMarker } from '@/services/contracts/map-view';
@@ -14,7 +12,7 @@ import { ClusterMarker, DotMarker, PhotoMarker } from './marker-views';
 interface PlaceMarkerOptions {
   viewport: MapViewport;
   items: MapItem[];
-  /** Drawn on top and never merged into a cluster. */
+  /** Places of `items` that are drawn on top and never merged into a cluster. */
   standalonePins: Pin[];
   selectedId: string | null;
   onSelectPin(pin: Pin): void;
@@ -28,7 +26,6 @@ const Z_INDEX = { pin: 1, cluster: 2, standalone: 3, selected: 4 };
 export function usePlaceMarkers(options: PlaceMarkerOptions): MapMarker[] {
   const { viewport, items, standalonePins, selectedId, onSelectPin, onOpenSpot } = options;
   const { bounds, camera } = viewport;
-  const unsentChanges = useRecords(useScope().ownPlaceChanges).filter((change) => !change.isSent);
 
   function createPinMarker(pin: Pin, zIndex: number): MapMarker {
     const isSelected = pin.id === selectedId;
@@ -62,12 +59,8 @@ export function usePlaceMarkers(options: PlaceMarkerOptions): MapMarker[] {
   }
 
   const visibleStandalonePins = uniqBy(standalonePins, 'id').filter((pin) => containsPoint(bounds, pin));
-  // The server's counts include a place only once it is sent.
-  const countedPins = visibleStandalonePins.filter(
-    (pin) => items.some(({ id }) => id === pin.id) || !unsentChanges.some(({ id }) => id === pin.id),
-  );
   return [
-    ...clusterMapItems(subtractPins(items, countedPins), bounds, camera.zoom).map((item) =>
+    ...clusterMapItems(subtractPins(items, visibleStandalonePins), bounds, camera.zoom).map((item) =>
       item.pin ? createPinMarker(item.pin, Z_INDEX.pin) : createClusterMarker(item),
     ),
     ...visibleStandalonePins.map((pin) => createPinMarker(pin, Z_INDEX.standalone)),

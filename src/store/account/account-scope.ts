@@ -59,7 +59,7 @@ export function createAccountScope(baseContext: ScopeContext): AccountScope {
   const offlineAreas = createOfflineAreas(context, caches, covers);
   const uploads = createPhotoUploads(context);
   const outbox = createOutbox(context, createUploadingSender(context, uploads));
-  const ownPlaceChanges = createOwnPlaceChanges(context, { outbox, uploads, caches });
+  const ownPlaceChanges = createOwnPlaceChanges(context, { outbox, uploads, caches, cellSubscriptions });
   const drafts = createDrafts(context, outbox, uploads);
   const savedPlaces = createSyncedTable(context, outbox, 'savedPlaces');
   startSavedPlaceSync(context, { savedPlaces, caches, covers });

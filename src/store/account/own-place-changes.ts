@@ -4,6 +4,7 @@ import { type Place, type PlaceImage, placeSchema } from '@domain/schemas/place'
 import { compact, uniqBy } from 'lodash-es';
 import { createMemoizedList, type ReadableTable } from '../core/table-store';
 import type { Caches } from './caches';
+import type { CellSubscriptions } from './cell-subscriptions';
 import type { Outbox } from './outbox';
 import type { PhotoUploads } from './photo-uploads';
 import { addScopeCleanup, type ScopeContext } from './scope-context';
@@ -14,6 +15,15 @@ export interface OwnPlaceChange {
   place: Place | null;
   photos: PlaceImage[];
   isSent: boolean;
+  /** The version that the watched map cells count. Null when they count none. */
+  countedPlace: Place | null;
+}
+
+interface Dependencies {
+  outbox: Outbox;
+  uploads: PhotoUploads;
+  caches: Caches;
+  cellSubscriptions: CellSubscriptions;
 }
 
 /** How long a sent change stays overlaid, which covers the time that the server takes to update map cells. */
@@ -22,8 +32,9 @@ const SENT_CHANGE_LIFETIME_MS = 20_000;
 /** The account's new, edited and deleted places that the server's derived data does not show yet. */
 export function createOwnPlaceChanges(
   context: ScopeContext,
-  { outbox, uploads, caches }: { outbox: Outbox; uploads: PhotoUploads; caches: Caches },
+  { outbox, uploads, caches, cellSubscriptions }: Dependencies,
 ): ReadableTable<OwnPlaceChange> {
+  /** Oldest first. */
   let sentChanges: OwnPlaceChange[] = [];
 
   function createPlace(id: string, { content, photos }: PlaceSubmission): Place {
@@ -38,11 +49,12 @@ export function createOwnPlaceChanges(
   }
 
   function createChange(operation: Operation, isSent: boolean): OwnPlaceChange | null {
+    if (!isPlaceOperation(operation)) return null;
     const { id } = operation;
-    if (operation.kind === 'placeDeletion') return { id, place: null, photos: [], isSent };
-    if (operation.kind !== 'place') return null;
+    const countedPlace = operation.kind === 'place' && operation.isNew ? null : (caches.places.get(id) ?? null);
+    if (operation.kind !== 'place') return { id, place: null, photos: [], isSent, countedPlace };
     const submission = isSent ? uploads.resolveUrls(id, operation.submission) : operation.submission;
-    return { id, place: createPlace(id, submission), photos: submission.photos, isSent };
+    return { id, place: createPlace(id, submission), photos: submission.photos, isSent, countedPlace };
   }
 
   const { list, subscribe, invalidate } = createMemoizedList(() => {
@@ -61,10 +73,16 @@ export function createOwnPlaceChanges(
     caches.photos.put(change.id, change.photos);
     sentChanges = [...sentChanges, change];
     const timer = setTimeout(() => {
-      sentChanges = sentChanges.filter((other) => other !== change);
+      sentChanges = sentChanges.slice(1);
       invalidate();
     }, SENT_CHANGE_LIFETIME_MS);
     addScopeCleanup(context, () => clearTimeout(timer));
+  });
+  // A cell does not name the places that it counts, so the first update after a write is taken to include it.
+  cellSubscriptions.cells.subscribe(() => {
+    if (sentChanges.every((change) => change.countedPlace === change.place)) return;
+    sentChanges = sentChanges.map((change) => ({ ...change, countedPlace: change.place }));
+    invalidate();
   });
 
   return { get: (id) => list().find((change) => change.id === id), list, subscribe };
