@@ -19,6 +19,8 @@ export interface MapContent extends MapItems {
   ownPins: Pin[];
   /** True when followed people have more places in view than one query returns. */
   isTruncated: boolean;
+  /** Set while the query for the view has failed. Listeners of cells retry on their own. */
+  retry: (() => void) | null;
 }
 
 function useFollowedItems(bounds: Bounds, filter: MapFilter): Omit<MapContent, 'ownPins'> {
@@ -28,7 +30,9 @@ function useFollowedItems(bounds: Bounds, filter: MapFilter): Omit<MapContent, '
   const {
     data: entries = [],
     isSuccess,
+    isError,
     isPlaceholderData,
+    refetch,
   } = useQuery({
     queryKey: [userId, 'followed-pins', bounds, followedIds.size],
     queryFn: () => fetchFeedInBounds(services.firebase, userId, bounds),
@@ -44,6 +48,7 @@ function useFollowedItems(bounds: Bounds, filter: MapFilter): Omit<MapContent, '
     items: items.filter(({ pin }) => pin && followedIds.has(pin.ownerId)),
     isComplete: isSuccess && !isPlaceholderData,
     isTruncated: entries.length >= MAX_FEED_ENTRIES_PER_VIEW,
+    retry: isError && isOnline ? () => void refetch() : null,
   };
 }
 
@@ -75,5 +80,6 @@ export function useMapItems(bounds: Bounds, filter: MapFilter): MapContent {
     ownPins,
     isComplete: cellItems.isComplete,
     isTruncated: false,
+    retry: null,
   };
 }

@@ -1,4 +1,5 @@
 import * as format from '@/lib/format';
+import * as feedApi from '@/services/api/feed';
 import { setOpenPicker } from '@/store/use-open-picker';
 import { SIZE } from '@/tamagui.config';
 import { TrueSheet } from '@lodev09/react-native-true-sheet';
@@ -69,6 +70,15 @@ describe('map', () => {
   test('markers and the preview card render only what a phone accepts', async () => {
     await openPreviewCard();
     expect(listNativeProblems()).toEqual([]);
+  });
+
+  test('a failed query of the Following map offers Retry', async () => {
+    jest.spyOn(feedApi, 'fetchFeedInBounds').mockRejectedValueOnce(new Error('Injected query error.'));
+    await launchApp('/');
+    await emitMapEvent('onMapReady');
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Following' }));
+    await pressButton('Retry');
+    expect(screen.getByLabelText('Tiled courtyard, Corners')).toBeOnTheScreen();
   });
 
   test('a button gets its Tamagui props as native styles', async () => {

@@ -40,6 +40,13 @@ export function MapPrompt({ content, hasMarkers }: { content: MapContent; hasMar
   const isLoadingSlowly = useHasLasted(isOnline && !content.isComplete, LOADING_MESSAGE_DELAY_MS);
   const runAccountAction = useAccountAction();
 
+  if (content.retry) {
+    return (
+      <Prompt message="The places didn’t load">
+        <Button isCompact label="Retry" onPress={content.retry} />
+      </Prompt>
+    );
+  }
   if (isLoadingSlowly) return <Prompt message="Looking for places…" />;
   if (content.isTruncated) return <Prompt message="Zoom in to see all their places" />;
   if (hasMarkers || (isOnline && !content.isComplete)) return null;
