@@ -83,3 +83,8 @@ test('the viewer pages through the photos of a place', async ({ openApp }) => {
   await getButton(page, 'Next photo').click();
   await expect(getText(page, '2 / 3')).toBeVisible();
 });
+
+test('a link to a later photo opens the viewer on that photo', async ({ openApp }) => {
+  const page = await openApp('/place/sample-faro/photos?index=2');
+  await expect(getText(page, '3 / 3')).toBeVisible();
+});

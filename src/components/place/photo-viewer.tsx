@@ -1,7 +1,7 @@
 import { usePlacePhotos } from '@/hooks/use-place';
 import { goBack } from '@/lib/navigation';
 import { SPACE } from '@/tamagui.config';
-import type { Place } from '@domain/schemas/place';
+import type { Place, PlaceImage } from '@domain/schemas/place';
 import { useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { clamp, toInteger } from 'lodash-es';
@@ -15,10 +15,14 @@ import { IconButton } from '../ui/icon-button';
 import { PhotoBadge } from './photo-badge';
 import { ImageLayer } from '../ui/image-layer';
 
-export function PhotoViewer({ place }: { place: Place }): ReactNode {
-  const { photos } = usePlacePhotos(place);
-  const parameters = useLocalSearchParams<{ index?: string }>();
-  const initialIndex = clamp(toInteger(parameters.index), 0, photos.length - 1);
+interface PhotoGalleryProps {
+  photos: PlaceImage[];
+  title: string;
+  /** Read once, at mount. */
+  initialIndex: number;
+}
+
+function PhotoGallery({ photos, title, initialIndex }: PhotoGalleryProps): ReactNode {
   const [index, setIndex] = useState(initialIndex);
   const galleryRef = useRef<GalleryRefType>(null);
   const window = useWindowDimensions();
@@ -34,7 +38,7 @@ export function PhotoViewer({ place }: { place: Place }): ReactNode {
         keyExtractor={(photo) => photo.url}
         onIndexChange={setIndex}
         renderItem={(photo) => (
-          <View role="img" aria-label={place.title} {...fitContainer(photo.width / photo.height, window)}>
+          <View role="img" aria-label={title} {...fitContainer(photo.width / photo.height, window)}>
             <ImageLayer source={photo.thumbnailUrl} />
             <ImageLayer source={photo.url} />
           </View>
@@ -70,4 +74,12 @@ export function PhotoViewer({ place }: { place: Place }): ReactNode {
       )}
     </View>
   );
+}
+
+export function PhotoViewer({ place }: { place: Place }): ReactNode {
+  const { photos } = usePlacePhotos(place);
+  const parameters = useLocalSearchParams<{ index?: string }>();
+  const initialIndex = clamp(toInteger(parameters.index), 0, photos.length - 1);
+  // `photos` is only the cover until the list has loaded, so the gallery is mounted again then.
+  return <PhotoGallery key={photos.length} photos={photos} title={place.title} initialIndex={initialIndex} />;
 }
