@@ -83,6 +83,7 @@ export const SIZE = {
   mapLogo: 32,
   rowPhoto: 104,
   placeRow: 88,
+  previewText: 104,
   formPhoto: 96,
   content: 800,
   card: 440,

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from '@tamagui/core';
-import { XStack, YStack } from '@tamagui/stacks';
+import { YStack } from '@tamagui/stacks';
 import { useStore } from 'zustand';
 import { Column } from '../ui/card';
 import { OfflineBanner } from '../ui/offline-banner';
@@ -55,30 +55,33 @@ export function MapScreen(): ReactNode {
     onOpenSpot: (bounds) => mapSelection.setState({ placeId: null, list: { kind: 'spot', bounds } }),
   });
 
-  const bottomControlsHeight = tabBarInset + (selectedId ? cardHeight + SPACE.xl : 0);
+  const bottomControlsHeight = tabBarInset + (selectedId ? cardHeight + SPACE.md : 0);
+  const bottomPadding = list ? sheetHeight + insets.bottom : bottomControlsHeight;
 
   return (
     <View flex={1} bg="$background">
       <MapCanvas
         viewport={viewport}
         markers={markers}
-        padding={{
-          top: insets.top + TOP_CONTROLS_HEIGHT,
-          bottom: list ? sheetHeight + insets.bottom : bottomControlsHeight,
-        }}
+        padding={{ top: insets.top + TOP_CONTROLS_HEIGHT, bottom: bottomPadding }}
         onPress={clearSelection}
       />
-      <View position="absolute" t={insets.top + SPACE.md} l={insets.left} r={insets.right} pointerEvents="box-none">
-        <Column pointerEvents="box-none">
+      <View
+        position="absolute"
+        t={insets.top + SPACE.md}
+        b={bottomPadding}
+        l={insets.left}
+        r={insets.right}
+        pointerEvents="box-none"
+      >
+        <Column flex={1} pointerEvents="box-none">
           <SearchPill />
           <FilterChips filter={filter} onChange={(next) => mapSelection.setState({ filter: next, placeId: null })} />
           <OfflineBanner />
-          <XStack px="$md" gap="$md" items="flex-start" pointerEvents="box-none">
-            <View flex={1} pointerEvents="box-none">
-              <TipBubble isHidden={selectedId !== null || list !== null} />
-            </View>
+          <View flex={1} mx="$md" pr={SIZE.touch + SPACE.md} pointerEvents="box-none">
+            <TipBubble isHidden={selectedId !== null || list !== null} />
             <MapSideButtons viewport={viewport} items={content.items} />
-          </XStack>
+          </View>
         </Column>
       </View>
       {!list && (

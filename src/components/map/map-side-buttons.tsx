@@ -14,6 +14,7 @@ import { YStack } from '@tamagui/stacks';
 import { IconButton } from '../ui/icon-button';
 import { LayerButton } from './layer-button';
 
+/** A column at the right edge of its parent. It wraps to the left when a card or a sheet leaves it too little height. */
 export function MapSideButtons({ viewport, items }: { viewport: MapViewport; items: MapItem[] }): ReactNode {
   const scope = useScope();
   const runAccountAction = useAccountAction();
@@ -31,7 +32,14 @@ export function MapSideButtons({ viewport, items }: { viewport: MapViewport; ite
     onError: showFailure,
   });
   return (
-    <YStack gap="$sm">
+    <YStack
+      position="absolute"
+      inset={0}
+      flexWrap="wrap-reverse"
+      content="flex-start"
+      gap="$sm"
+      pointerEvents="box-none"
+    >
       <LayerButton />
       <IconButton
         isFloating

@@ -16,9 +16,9 @@ function usePhotoHeight(): number {
   return Math.round(Math.min((Math.min(width, SIZE.card) * 9) / 16, height * MAX_PHOTO_HEIGHT_FRACTION));
 }
 
-/** The height of a card with a one-line title, known before it is drawn. */
+/** The height of a card with a two-line title, known before it is drawn. */
 export function usePreviewCardHeight(): number {
-  return usePhotoHeight() + SIZE.placeRow;
+  return usePhotoHeight() + Math.round(SIZE.previewText * useWindowDimensions().fontScale);
 }
 
 function PreviewContent({ placeId }: { placeId: string }): ReactNode {
