@@ -21,6 +21,7 @@ export const ZOOM_LEVELS = {
   region: 8,
   town: 12,
   district: 14,
+  neighbourhood: 15,
   street: 16,
   building: 18,
   max: 20,

@@ -116,6 +116,44 @@ test('Near me recentres and lists the places within 5 km, nearest first', async 
   await expect.poll(() => readTextsTopToBottom(getPlaceRows(page))).toEqual(['At 200', 'At 1500', 'At 4900']);
 });
 
+test('a place leads to the list of places around it', async ({ openApp, writer, origin }) => {
+  const owner = await writer.createUser();
+  const place = await writer.createPlace(owner.id, { ...origin, title: 'Old mill' });
+  await writer.createPlace(owner.id, { ...moveNorth(origin, 300), title: 'Mill pond' });
+  const page = await openApp(`/place/${place.id}`);
+
+  await getText(page, 'What else is nearby').click();
+
+  await expect(getPlaceRows(page).filter({ hasText: 'Mill pond' })).toContainText('300 m');
+});
+
+test('a place leads to its card on the map', async ({ openApp, writer, origin }) => {
+  const place = await writer.createPlace((await writer.createUser()).id, origin);
+  const page = await openApp(`/place/${place.id}`);
+
+  await getText(page, 'Show on the map').click();
+
+  await expectMapAt(page, origin);
+  await expect(page.getByTestId('place-card')).toContainText(place.title);
+});
+
+test('on a small phone, a card with a long title covers none of the map’s buttons', async ({
+  openApp,
+  writer,
+  origin,
+}) => {
+  const title = 'The long stairs behind the old fish market, by the harbour';
+  await writer.createPlace((await writer.createUser()).id, { ...origin, title });
+  const page = await openApp('/', { camera: { ...origin, zoom: 16 }, viewport: { width: 320, height: 568 } });
+  await getPin(page, title).click();
+
+  const card = await page.getByTestId('place-card').boundingBox();
+  for (const name of ['Layers', 'Surprise me', 'Keep this area offline']) {
+    const button = await getButton(page, name).boundingBox();
+    expect(button.y + button.height).toBeLessThan(card.y);
+  }
+});
+
 test('the list is back after opening one of its places', async ({ openApp }) => {
   const page = await openApp('/', { locale: 'en-US' });
   await getButton(page, 'List this area').click();

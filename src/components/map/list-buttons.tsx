@@ -13,7 +13,7 @@ export function ListButtons({ camera }: { camera: Camera }): ReactNode {
   const { locate, isLocating } = useLocate((center) =>
     mapSelection.setState({
       list: { kind: 'near_me', center },
-      requestedCamera: { ...center, zoom: ZOOM_LEVELS.district + 1 },
+      requestedCamera: { ...center, zoom: ZOOM_LEVELS.neighbourhood },
     }),
   );
   return (

@@ -1,8 +1,7 @@
 import { useAccountAction } from '@/hooks/use-account-action';
 import { useScope } from '@/hooks/use-scope';
-import { getReportPath, goBack, openTab } from '@/lib/navigation';
+import { getReportPath, goBack } from '@/lib/navigation';
 import { showInfo } from '@/lib/toast';
-import { selectOnMap } from '@/store/account/map-selection';
 import { deletePlace } from '@/store/actions/places';
 import type { Place } from '@domain/schemas/place';
 import type { ReactNode } from 'react';
@@ -15,11 +14,6 @@ export function PlaceMenuButton({ place }: { place: Place }): ReactNode {
   const runAccountAction = useAccountAction();
   const isOwner = place.ownerId === scope.userId;
   const isPublished = place.status === 'published';
-
-  function showOnMap(): void {
-    selectOnMap(scope.mapSelection, place);
-    openTab('/');
-  }
 
   function deleteAndLeave(): void {
     goBack();
@@ -42,7 +36,6 @@ export function PlaceMenuButton({ place }: { place: Place }): ReactNode {
     showMenu({
       title: place.title,
       actions: [
-        isPublished && { title: 'Show on the map', icon: 'map', onSelect: showOnMap },
         isPublished && {
           title: 'Add to a collection',
           icon: 'bookmark',

@@ -25,6 +25,7 @@ import { OfflineBanner } from '../ui/offline-banner';
 import { BottomBar } from '../ui/scroll-content';
 import { Heading, Text } from '../ui/text';
 import { CategoryLabel } from './category-label';
+import { LocationSection } from './location-section';
 import { PhotoCarousel } from './photo-carousel';
 import { PlaceMenuButton } from './place-menu-button';
 import { VisitSection } from './visit-section';
@@ -98,6 +99,7 @@ export function PlaceScreen({ place }: { place: Place }): ReactNode {
               fallback={place.owner && <PersonRow user={{ ...place.owner, id: place.ownerId }} />}
             />
             {place.status === 'published' && !isUnsent && <VisitSection place={place} />}
+            {place.status === 'published' && <LocationSection place={place} />}
           </YStack>
         </Column>
       </ScrollView>
