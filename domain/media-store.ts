@@ -16,4 +16,6 @@ export interface MediaStore {
 export interface ServerMediaStore extends Pick<MediaStore, 'remove'> {
   /** True only for the canonical URL of a file in this store, so that one file has exactly one accepted URL. */
   containsUrl(url: string): boolean;
+  /** Removes every file that the Firebase user `userId` uploaded. Resolves when there is none. */
+  removeUserUploads(userId: string): Promise<void>;
 }

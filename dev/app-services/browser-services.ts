@@ -10,10 +10,11 @@ export function createDevServices(): Services {
   const machine = locateDevMachine(location.host);
   // The functions accept media URLs under this origin only.
   const devServerOrigin = `http://localhost:${machine.ports.devServer}`;
+  const commonServices = createCommonServices(machine, browserLocalPersistence);
   return {
-    ...createCommonServices(machine, browserLocalPersistence),
+    ...commonServices,
     MapView: createBrowserMapView(devServerOrigin),
-    mediaStore: createHttpMediaStore(devServerOrigin),
+    mediaStore: createHttpMediaStore(devServerOrigin, () => commonServices.firebase.auth.currentUser?.uid),
     fileStore: indexedDbFileStore,
     systemUi: {
       shareText: async (message) => alert(`A phone opens its share sheet with:\n\n${message}`),

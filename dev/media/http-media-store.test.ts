@@ -21,9 +21,10 @@ afterAll(() => {
 });
 
 testMediaStoreContract(() => {
-  const store = createHttpMediaStore(`http://127.0.0.1:${server.address().port}`);
+  const store = createHttpMediaStore(`http://127.0.0.1:${server.address().port}`, () => 'ana');
   return {
     store,
+    userId: 'ana',
     serverStore: store,
     createLocalUri: (content) => `data:image/jpeg;base64,${Buffer.from(content).toString('base64')}`,
     async download(url) {

@@ -1,8 +1,10 @@
 import type { ServerMediaStore } from '@domain/media-store';
 import { createHttpMediaStore } from './http-media-store';
 
+type UrlStore = Pick<ServerMediaStore, 'containsUrl' | 'remove'>;
+
 /** A development build keeps its uploads on the phone, where the server cannot remove them. */
-const DEVICE_FILE_STORE: ServerMediaStore = {
+const DEVICE_FILE_STORE: UrlStore = {
   containsUrl: (url: string): boolean => url.startsWith('file://'),
   remove: (): Promise<void> => Promise.resolve(),
 };
@@ -12,9 +14,10 @@ export function createServerMediaStore(devServerPort: number, lanHost: string | 
   const localStore = createHttpMediaStore(`http://localhost:${devServerPort}`);
   if (!lanHost) return localStore;
   const stores = [localStore, createHttpMediaStore(`http://${lanHost}:${devServerPort}`), DEVICE_FILE_STORE];
-  const findStore = (url: string): ServerMediaStore | undefined => stores.find((store) => store.containsUrl(url));
+  const findStore = (url: string): UrlStore | undefined => stores.find((store) => store.containsUrl(url));
   return {
     containsUrl: (url: string): boolean => findStore(url) !== undefined,
     remove: async (url: string): Promise<void> => findStore(url)?.remove(url),
+    removeUserUploads: localStore.removeUserUploads,
   };
 }

@@ -16,6 +16,7 @@ jest.spyOn(Image, 'getSize').mockImplementation(async (uri) => sharp(await readF
 testMediaStoreContract(
   () => ({
     store: localMediaStore,
+    userId: 'ana',
     serverStore: createServerMediaStore(0, 'localhost'),
     createLocalUri: writeCacheFile,
     download: readFileBytes,

@@ -7,6 +7,8 @@ import { dumpDatabase } from './support/dump-database';
 import { interruptAfterCommits } from './support/firestore-spies';
 import { createProjectWithPlace, type TestProject } from './support/test-project';
 
+jest.mock('firebase-functions/logger');
+
 function purgeAfterDays(project: TestProject, dayCount: number) {
   return purgeExpiredData(project.context, Date.now() + dayCount * DAY_MS);
 }
@@ -22,6 +24,7 @@ async function expectNoTrace({ project, user, place, mediaUrls }: ActiveAccount)
   expect(await findDocumentPaths(project, texts)).toEqual([]);
   expect(JSON.stringify(await project.context.auth.listUsers())).not.toContain(user.email);
   expect(project.mediaStore.removedUrls).toEqual(new Set(mediaUrls));
+  expect(project.mediaStore.purgedUserIds).toEqual(new Set([user.id]));
 }
 
 async function expectOthersCorrected({ project, other, otherPlace }: ActiveAccount) {
@@ -42,6 +45,14 @@ describe('an account that requested deletion', () => {
   });
 
   test('leaves no trace in Firestore, Auth or the media store within 30 days', async () => {
+    await purgeAfterDays(project, 29);
+    await expectNoTrace(account);
+  });
+
+  test('leaves no trace once the media store is back from an outage', async () => {
+    project.mediaStore.isAvailable = false;
+    await purgeAfterDays(project, 28);
+    project.mediaStore.isAvailable = true;
     await purgeAfterDays(project, 29);
     await expectNoTrace(account);
   });

@@ -4,6 +4,8 @@ import sharp from 'sharp';
 
 export interface MediaStoreSubject {
   store: MediaStore;
+  /** The Firebase user as whom `store` uploads. */
+  userId: string;
   serverStore: ServerMediaStore;
   /** Returns a URI of `content` that `store.upload` accepts. */
   createLocalUri(content: Uint8Array): string;
@@ -72,8 +74,20 @@ export function testMediaStoreContract(getSubject: () => MediaStoreSubject, { ca
     });
   });
 
-  // Ownership is recorded by URL, so an alias would let another account have the file removed.
   if (canServerRemove) {
+    test('removeUserUploads removes the uploads of that user', async () => {
+      const { url } = await subject.store.upload(photoUri);
+      await subject.serverStore.removeUserUploads(subject.userId);
+      expect(await subject.download(url)).toBeNull();
+    });
+
+    test('removeUserUploads keeps the uploads of a user whose id only starts the same', async () => {
+      const { url } = await subject.store.upload(photoUri);
+      await subject.serverStore.removeUserUploads(subject.userId.slice(0, -1));
+      expect(await subject.download(url)).not.toBeNull();
+    });
+
+    // Ownership is recorded by URL, so an alias would let another account have the file removed.
     test.each(['?alias', '#alias', '/'])('the server refuses the URL of an upload followed by %s', async (suffix) => {
       const { url } = await subject.store.upload(photoUri);
       expect(subject.serverStore.containsUrl(url + suffix)).toBe(false);

@@ -13,6 +13,7 @@ const SERVER_COLLECTIONS = {
   noteCounters: 'noteCounters',
   moderationDecisions: 'moderationDecisions',
   mediaRecords: 'mediaRecords',
+  uploadPurges: 'uploadPurges',
   feedbackLimits: 'feedbackLimits',
 } as const;
 

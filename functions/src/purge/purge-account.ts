@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { getCollection, getReference } from '../lib/collections';
 import { deleteDocuments, forEachDocument } from '../lib/paging';
 import { createMediaRecord } from '../media/media-record';
+import { queueUploadPurge } from '../media/upload-purges';
 import { syncTarget } from '../moderation/sync-target';
 import { getTargetKey, queryByTarget } from '../moderation/target';
 import { syncSave } from '../saves/sync-save';
@@ -78,6 +79,7 @@ export async function purgeAccount(context: Context, userId: string, handle: str
   await revertContributions(context, userId);
   await purgeModerationRecords(context, userId, handle);
   await queueMediaRemovals(context, userId);
+  await queueUploadPurge(context, userId);
   await deleteDocuments(firestore.collection(getFeedPath(userId)));
   await deleteDocuments(firestore.collection(getActivityPath(userId)));
   await deleteSignIn(context, userId);

@@ -5,6 +5,7 @@ import { deleteExpiredRateLimits } from '../feedback/rate-limit';
 import { getCollection } from '../lib/collections';
 import { forEachDocument, runOperations } from '../lib/paging';
 import { removeQueuedMedia } from '../media/remove-queued-media';
+import { runUploadPurges } from '../media/upload-purges';
 import { purgeAccount } from './purge-account';
 import { purgePlace } from './purge-place';
 
@@ -33,5 +34,6 @@ export async function purgeExpiredData(context: Context, now: number): Promise<v
     ]);
   } finally {
     await removeQueuedMedia(context);
+    await runUploadPurges(context);
   }
 }

@@ -4,6 +4,7 @@ export const FOREIGN_URL = 'https://elsewhere.example/photo.jpg';
 
 export class MemoryMediaStore implements ServerMediaStore {
   readonly removedUrls = new Set<string>();
+  readonly purgedUserIds = new Set<string>();
   isAvailable = true;
 
   containsUrl(url: string) {
@@ -11,7 +12,16 @@ export class MemoryMediaStore implements ServerMediaStore {
   }
 
   async remove(url: string) {
-    if (!this.isAvailable) throw new Error('The media store is unavailable.');
+    this.assertAvailable();
     this.removedUrls.add(url);
+  }
+
+  async removeUserUploads(userId: string) {
+    this.assertAvailable();
+    this.purgedUserIds.add(userId);
+  }
+
+  private assertAvailable() {
+    if (!this.isAvailable) throw new Error('The media store is unavailable.');
   }
 }
