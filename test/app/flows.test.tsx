@@ -8,7 +8,7 @@ import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { localMediaStore } from '../../dev/media/local-media-store';
-import { CREDENTIALS, listAuthRequests } from './support/auth-server';
+import { CREDENTIALS, listAuthRequests, refuseNextAuthRequest } from './support/auth-server';
 import { closeApp, flushUpdates, launchApp } from './support/launch-app';
 import { EMAIL_LINK, LINK_ORIGIN } from './support/links';
 import { emitMapEvent, getNativeView } from './support/native-map';
@@ -58,6 +58,14 @@ describe('links from a cold start', () => {
     expect(listAuthRequests('accounts:signInWithEmailLink')).toEqual([
       { email: CREDENTIALS.email, oobCode: 'one-time_code' },
     ]);
+  });
+
+  test('an expired email link shows an inline message', async () => {
+    await launchApp(EMAIL_LINK, { isSignedIn: false });
+    fireEvent.changeText(await screen.findByLabelText('Email'), CREDENTIALS.email);
+    refuseNextAuthRequest('EXPIRED_OOB_CODE');
+    await pressButton('Sign in');
+    expect(screen.getByText(/This link has expired/)).toBeOnTheScreen();
   });
 });
 

@@ -27,3 +27,8 @@ export function listAuthRequests(methodName: keyof typeof RESPONSES) {
   const calls = jest.mocked(fetch).mock.calls.filter(([url]) => getMethodName(String(url)) === methodName);
   return calls.map(([, init]) => JSON.parse(String(init.body)));
 }
+
+/** `message` is an error code of the REST API. */
+export function refuseNextAuthRequest(message: string) {
+  jest.mocked(fetch).mockResolvedValueOnce({ ok: false, json: async () => ({ error: { message } }) });
+}
