@@ -8,6 +8,7 @@ import { type Session, startSession } from './session';
 import { useOpenPicker } from './use-open-picker';
 import { usePreferences } from './use-preferences';
 import { useSignInRequest } from './use-sign-in-request';
+import { useStoredAccounts } from './use-stored-accounts';
 import { useTipState } from './use-tip-state';
 
 jest.mock('firebase/firestore', () => jest.requireActual('../../test/support/simulation/fake-firestore'));
@@ -42,6 +43,7 @@ test.each([
   ['openPicker', useOpenPicker],
   ['tips', useTipState],
   ['signInRequest', useSignInRequest],
+  ['storedAccounts', useStoredAccounts],
 ])('the device state "%s" of format 1 is read whole', (name, store) => {
   expect(store.getState()).toEqual(fixture.device[`state/${name}`].value);
 });

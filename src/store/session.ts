@@ -10,7 +10,7 @@ import { type AccountScope, createAccountScope } from './account/account-scope';
 import { GUEST_ID } from './account/scope-context';
 import { type Connectivity, createConnectivity } from './core/connectivity';
 import { createStoredState } from './core/stored-state';
-import { eraseAccountWhenDeleted } from './erase-account';
+import { eraseAccountWhenDeleted, erasePurgedAccounts } from './erase-account';
 
 export interface Session {
   state: StoreApi<{ scope: AccountScope }>;
@@ -50,6 +50,7 @@ export function startSession(services: Services): Session {
       createId: randomUUID,
     });
     eraseAccountWhenDeleted(scope);
+    erasePurgedAccounts(scope);
     return scope;
   }
 

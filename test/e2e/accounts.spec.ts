@@ -1,10 +1,15 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { requestAccountDeletion } from '../../functions/src/account/request-account-deletion';
+import { purgeAccount } from '../../functions/src/purge/purge-account';
 import { getAdminContext } from '../support/admin';
 import { chooseAction, getButton, getField, getText, goBack, openTab, signIn } from './support/actions';
-import { auth, expectDocument } from './support/database';
+import { auth, expectDocument, firestore } from './support/database';
 import { expect, test } from './support/fixtures';
+
+function readDeviceStorage(page: Page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
 
 async function switchAccount(page: Page, user: { email: string; password: string }) {
   await openTab(page, 'Profile');
@@ -84,7 +89,7 @@ test('deleting the account signs out, hides its places and clears it from the de
   await expect(getText(page, 'Your account is being deleted')).toBeVisible();
   await expectDocument(`places/${place.id}`, { status: 'hidden' });
   expect(await auth.getUser(user.id)).toMatchObject({ disabled: true });
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.id);
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(user.id);
 });
 
 test('an account that is deleted on another device is cleared from this one', async ({ openApp, writer }) => {
@@ -93,5 +98,25 @@ test('an account that is deleted on another device is cleared from this one', as
 
   await requestAccountDeletion(getAdminContext(), user.id);
 
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.id);
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(user.id);
+});
+
+test('of two signed-out accounts, a start clears the purged one and keeps the banned one', async ({
+  openApp,
+  writer,
+  origin,
+}) => {
+  const [bannedUser, purgedUser, currentUser] = await writer.createUsers(3);
+  const page = await openApp('/add', { user: bannedUser, position: origin });
+  await getField(page, 'Title').fill('Draft of the banned user');
+  await goBack(page);
+  await switchAccount(page, purgedUser);
+  await switchAccount(page, currentUser);
+  await firestore.doc(`users/${bannedUser.id}`).update({ banned: true, isPublic: false });
+  await purgeAccount(getAdminContext(), purgedUser.id, purgedUser.handle);
+
+  await page.reload();
+
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(purgedUser.id);
+  expect(await readDeviceStorage(page)).toContain('Draft of the banned user');
 });

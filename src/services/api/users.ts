@@ -4,7 +4,7 @@ import { placeSchema } from '@domain/schemas/place';
 import { followSchema } from '@domain/schemas/social';
 import { handleSchema, listUserSearchTexts, type User, userSchema } from '@domain/schemas/user';
 import { matchesQuery } from '@domain/search/terms';
-import { doc } from 'firebase/firestore';
+import { doc, getDocFromServer } from 'firebase/firestore';
 import { compact, orderBy, uniq, uniqBy } from 'lodash-es';
 import { z } from 'zod';
 import type { FirebaseClients } from '../contracts/services';
@@ -22,6 +22,11 @@ const handleOwnerSchema = z.object({ userId: z.string() }).transform((handle) =>
 
 export function fetchUser({ firestore }: FirebaseClients, userId: string): Promise<User | null> {
   return fetchDocument(doc(firestore, COLLECTIONS.users, userId), userSchema);
+}
+
+/** Rejects when the rules hide the profile, which `fetchUser` does not tell from a missing one. */
+export async function isProfileMissing({ firestore }: FirebaseClients, userId: string): Promise<boolean> {
+  return !(await getDocFromServer(doc(firestore, COLLECTIONS.users, userId))).exists();
 }
 
 export function watchUser({ firestore }: FirebaseClients, userId: string): Subscribe<User | null> {

@@ -4,6 +4,7 @@ import { callFunction } from '@/services/firebase/callables';
 import { uploadMedia } from '@/services/media-upload';
 import type { ProfileContent } from '@domain/schemas/user';
 import type { AccountScope } from '../account/account-scope';
+import { addScopeCleanup } from '../account/scope-context';
 import { assertOnline } from '../core/connectivity';
 import { EMPTY_SIGN_IN_REQUEST, useSignInRequest } from '../use-sign-in-request';
 import { shareTextFile } from './device-files';
@@ -36,9 +37,11 @@ export async function downloadAccountData(scope: AccountScope): Promise<void> {
   });
 }
 
+/** Resolves after the sign-out, which dismisses every toast that is shown before it. */
 export async function deleteAccount(scope: AccountScope): Promise<void> {
   assertOnline(scope.connectivity);
   await callFunction(scope.services.firebase, 'requestAccountDeletion', null);
   // The session reacts to this mark, which the profile's listener may not have delivered yet.
   scope.profile.setState(({ user }) => ({ user: user && { ...user, deletionRequestedAt: Date.now() } }));
+  await new Promise<void>((resolve) => addScopeCleanup(scope, resolve));
 }
