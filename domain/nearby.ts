@@ -7,6 +7,15 @@ import type { Page } from './page';
 
 const RING_RADII_METERS = [75, 150, 300, 600, 1200, 2400, NEARBY_RADIUS_METERS];
 const METERS_PER_DEGREE = 111_000;
+/** Up to this many items are read in one ring, since each further ring costs a round trip and about ten queries. */
+const MAX_SINGLE_RING_COUNT = 3 * PAGE_SIZE;
+/** Items tend to cluster at the center, so the first ring is sized for this multiple of the mean density. */
+const CENTER_DENSITY_FACTOR = 16;
+
+export interface NearbySource<Item> {
+  countInBounds(bounds: Bounds): Promise<number>;
+  readRange(range: GeohashRange): Promise<Item[]>;
+}
 
 interface RingSearch<Item> {
   /** Every item within this distance has been read. */
@@ -45,17 +54,27 @@ function listRingRanges(center: LatLng, radiusMeters: number, readRanges: Geohas
   return joinAdjacentRanges(ranges);
 }
 
+/** Omits the rings that are too small to fill a page, given about `itemCount` items within the largest. */
+function listRingRadii(itemCount: number): number[] {
+  if (itemCount === 0) return [];
+  if (itemCount <= MAX_SINGLE_RING_COUNT) return [NEARBY_RADIUS_METERS];
+  const minRadius = NEARBY_RADIUS_METERS * Math.sqrt(PAGE_SIZE / (itemCount * CENTER_DENSITY_FACTOR));
+  return RING_RADII_METERS.filter((radius) => radius >= minRadius);
+}
+
 /**
  * Pages through the items within `NEARBY_RADIUS_METERS` of `center`, nearest first.
  * It widens the radius only until a page is full, and never passes the same geohash to `readRange` twice.
  */
-export function fetchNearbyPage<Item extends LatLng>(
+export async function fetchNearbyPage<Item extends LatLng>(
   center: LatLng,
-  readRange: (range: GeohashRange) => Promise<Item[]>,
+  { countInBounds, readRange }: NearbySource<Item>,
 ): Promise<Page<Item>> {
+  const ringRadii = listRingRadii(await countInBounds(getCircleBounds(center, NEARBY_RADIUS_METERS)));
+
   async function fetchPage({ radiusMeters, readRanges, candidates }: RingSearch<Item>): Promise<Page<Item>> {
     const nearest = listNearestFirst(candidates, center, radiusMeters);
-    const nextRadius = RING_RADII_METERS.find((radius) => radius > radiusMeters);
+    const nextRadius = ringRadii.find((radius) => radius > radiusMeters);
 
     if (nearest.length < PAGE_SIZE && nextRadius) {
       const ringRanges = listRingRanges(center, nextRadius, readRanges);

@@ -13,11 +13,14 @@ import { fetchDocuments, fetchPage } from '../firebase/reads';
 import { queryPlacesInBox, queryPlacesInRange } from '../queries/place-queries';
 
 export function fetchNearbyPlaces(
-  { firestore }: FirebaseClients,
+  firebase: FirebaseClients,
   center: LatLng,
   filter: PlaceFilter,
 ): Promise<Page<Place>> {
-  return fetchNearbyPage(center, (range) => fetchDocuments(queryPlacesInRange(firestore, range, filter), placeSchema));
+  return fetchNearbyPage(center, {
+    countInBounds: (bounds) => countPlacesInBounds(firebase, bounds, filter),
+    readRange: (range) => fetchDocuments(queryPlacesInRange(firebase.firestore, range, filter), placeSchema),
+  });
 }
 
 export async function fetchDuplicateCandidates(
@@ -51,7 +54,11 @@ export async function fetchPlacesInBounds(
   return secondBox ? appendPages(firstPage, () => fetchBox(secondBox)) : firstPage;
 }
 
-export async function countPlacesInBounds({ firestore }: FirebaseClients, bounds: Bounds): Promise<number> {
-  const queries = splitAtAntimeridian(bounds).map((box) => queryPlacesInBox(firestore, box, EMPTY_FILTER));
+export async function countPlacesInBounds(
+  { firestore }: FirebaseClients,
+  bounds: Bounds,
+  filter: PlaceFilter = EMPTY_FILTER,
+): Promise<number> {
+  const queries = splitAtAntimeridian(bounds).map((box) => queryPlacesInBox(firestore, box, filter));
   return sumBy(await Promise.all(queries.map(getCountFromServer)), (snapshot) => snapshot.data().count);
 }
