@@ -55,6 +55,15 @@ describe('searchTowns', () => {
     expect(searchTowns(name, null, 1)).toMatchObject([{ kind, name, context }]);
   });
 
+  it.each([
+    ['toscana', 'Tuscany'],
+    ['bayern', 'Bavaria'],
+    ['catalunya', 'Catalonia'],
+    ['aero kommune', 'Ærø Kommune'],
+  ])('for %j lists the region %s first', (query, name) => {
+    expect(searchTowns(query, null, 1)).toMatchObject([{ kind: 'region', name }]);
+  });
+
   it('returns the position of a town', () => {
     const expectedPosition = { lat: expect.closeTo(-34.903, 2), lng: expect.closeTo(-56.188, 2) };
     expect(searchTowns('montevideo', null, 1)).toMatchObject([expectedPosition]);

@@ -6,7 +6,8 @@ import { encodeDegrees, POINTS_PER_DECADE, type TownFile } from '../../domain/to
 import { encodeInvertedIndex } from './inverted-index';
 import type { TownEntry } from './town-entry';
 
-const ATTRIBUTION = 'Derived from GeoNames (geonames.org), CC BY 4.0';
+const ATTRIBUTION =
+  'Derived from GeoNames (geonames.org), CC BY 4.0, with region names from ISO 3166-2 and Unicode CLDR';
 
 /** `entries` must include the parent of every entry. */
 export function encodeTownFile(entries: TownEntry[]): TownFile {

@@ -4,12 +4,13 @@ import { getDistanceMeters, type LatLng, pickLatLng } from '../../domain/geo/poi
 import { foldText } from '../../domain/text/fold';
 import { groupByDivision, listDivisionCodes, type Settlement } from './geonames';
 import { computeProminence } from './prominence';
+import { listSubdivisionNames } from './subdivision-names';
 import type { TownEntry } from './town-entry';
 
 /** A region ranks this many points below its best-known town, so "lisbon" lists the city before the region. */
 const PROMINENCE_PENALTY = 6;
-/** Smaller second-level divisions are mostly single municipalities. */
-const MIN_COUNTY_SETTLEMENT_COUNT = 12;
+/** A second-level division with one settlement is mostly that settlement under another spelling. */
+const MIN_COUNTY_SETTLEMENT_COUNT = 2;
 
 const ABBREVIATION = /^[A-Z]+$/;
 
@@ -43,9 +44,10 @@ function listRegionNames(code: string, members: Settlement[], regionNames: Map<s
   if (!stateCode) return listCountryNames(countryCode);
   const name = regionNames.get(code);
   if (!name) return [];
-  if (countyCode) return isDistinctCounty(name, members) ? [name] : [];
+  if (countyCode && !isDistinctCounty(name, members)) return [];
+  const names = [name, ...listSubdivisionNames(countryCode, name)];
   // GeoNames codes US states by their postal abbreviation, as in "Paris, TX".
-  return countryCode === 'US' ? [name, stateCode] : [name];
+  return countryCode === 'US' && !countyCode ? [...names, stateCode] : names;
 }
 
 function getMedian(values: number[]): number {

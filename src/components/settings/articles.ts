@@ -69,7 +69,7 @@ export const CREDITS: Article = {
     { heading: 'Places', text: 'The stories and photos belong to the people who added them.' },
     {
       heading: 'Towns, districts and regions',
-      text: 'From GeoNames (geonames.org), shortened for this app, under the Creative Commons Attribution 4.0 licence.',
+      text: 'From GeoNames (geonames.org), shortened for this app, under the Creative Commons Attribution 4.0 licence. Other names of regions are from ISO 3166-2 and Unicode CLDR, under the Unicode licence.',
     },
     { heading: 'Country borders', text: 'From country-coder by the Rapid editor contributors, under the ISC licence.' },
     { heading: 'Map', text: 'The map’s provider and its data are credited on the map itself.' },
