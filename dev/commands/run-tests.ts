@@ -43,6 +43,9 @@ void runCommand(async (addCleanup) => {
 
   const results: TestResult[] = [];
   for (const name of layerName ? [layerName] : DEFAULT_LAYERS) results.push(await layers[name](name));
-  console.log(`\n${sumBy(results, 'passedCount')} passed, ${sumBy(results, 'failedCount')} failed`);
+  const failures = results.flatMap((result) => result.failures);
+  console.log();
+  for (const failure of failures) console.log(`FAILED ${failure}`);
+  console.log(`${sumBy(results, 'passedCount')} passed, ${failures.length} failed`);
   return results.every((result) => result.isSuccess) ? 0 : 1;
 });

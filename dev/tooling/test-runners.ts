@@ -1,3 +1,4 @@
+import type { JSONReport, JSONReportSuite } from '@playwright/test/reporter';
 import execa from 'execa';
 import { mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
@@ -5,9 +6,21 @@ import { BUILD_DIRECTORY } from './environment';
 
 export interface TestResult {
   passedCount: number;
-  failedCount: number;
+  /** The file and title of each failed test. */
+  failures: string[];
   /** A runner can fail without a failing test, for example when a file does not load. */
   isSuccess: boolean;
+}
+
+interface JestFileResult {
+  name: string;
+  status: string;
+  assertionResults: { fullName: string; status: string }[];
+}
+
+interface JestReport {
+  numPassedTests: number;
+  testResults: JestFileResult[];
 }
 
 const REPORT_PATH = path.join(BUILD_DIRECTORY, `test-report-${process.pid}.json`);
@@ -21,18 +34,30 @@ async function runWithReport<Report>(command: string, args: string[]): Promise<{
   return { report, isSuccess: !failed };
 }
 
+function listJestFailures({ name, status, assertionResults }: JestFileResult): string[] {
+  if (status !== 'failed') return [];
+  const filePath = path.relative(process.cwd(), name);
+  const failedTests = assertionResults.filter((test) => test.status === 'failed');
+  return failedTests.length > 0 ? failedTests.map((test) => `${filePath}: ${test.fullName}`) : [filePath];
+}
+
+function listPlaywrightFailures({ specs, suites = [] }: JSONReportSuite): string[] {
+  const failures = specs.filter((spec) => !spec.ok).map((spec) => `${spec.file}: ${spec.title}`);
+  return [...failures, ...suites.flatMap(listPlaywrightFailures)];
+}
+
 export async function runJest(projects: string[], extraArgs: string[]): Promise<TestResult> {
   const args = [...extraArgs, '--json', '--outputFile', REPORT_PATH, '--selectProjects', ...projects];
-  const { report, isSuccess } = await runWithReport<Record<string, number>>('jest', args);
+  const { report, isSuccess } = await runWithReport<JestReport>('jest', args);
   return {
     passedCount: report.numPassedTests,
-    failedCount: report.numFailedTests + report.numRuntimeErrorTestSuites,
+    failures: report.testResults.flatMap(listJestFailures),
     isSuccess,
   };
 }
 
 export async function runPlaywright(project: string, extraArgs: string[]): Promise<TestResult> {
   const args = ['test', ...extraArgs, '--reporter=list,json', `--project=${project}`];
-  const { report, isSuccess } = await runWithReport<{ stats: Record<string, number> }>('playwright', args);
-  return { passedCount: report.stats.expected, failedCount: report.stats.unexpected, isSuccess };
+  const { report, isSuccess } = await runWithReport<JSONReport>('playwright', args);
+  return { passedCount: report.stats.expected, failures: report.suites.flatMap(listPlaywrightFailures), isSuccess };
 }
