@@ -1,9 +1,9 @@
 import type { LatLng } from '@domain/geo/point';
 import { test as base, expect, type Page } from '@playwright/test';
-import { random, round } from 'lodash-es';
 import { getAdminContext } from '../../support/admin';
 import { ClientWriter } from '../../support/client-writer';
 import { createDevice, type DeviceOptions } from './device';
+import { findEmptyOrigin } from './empty-origin';
 
 /** Opens the app at `path` on a new device. With `options.user`, it waits until the profile has loaded. */
 export type OpenApp = (path: string, options?: DeviceOptions) => Promise<Page>;
@@ -48,7 +48,7 @@ export const test = base.extend<Fixtures>({
   },
   /* eslint-disable no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern. */
   writer: ({}, provide) => provide(new ClientWriter(getAdminContext())),
-  origin: ({}, provide) => provide({ lat: round(random(-60, -35, true), 4), lng: round(random(-165, -90, true), 4) }),
+  origin: async ({}, provide) => provide(await findEmptyOrigin()),
 });
 
 export { expect };
