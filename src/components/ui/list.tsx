@@ -9,7 +9,7 @@ import { View } from '@tamagui/core';
 import { Button } from './button';
 import { ErrorState } from './empty-state';
 import { Notice } from './notice';
-import { PauseWhenHidden } from './pause-when-hidden';
+import { FlashListHost } from './flash-list-host';
 import { SkeletonRows } from './skeleton';
 
 type ListSource<Item> = Pick<PagedList<Item>, 'items'> & Partial<PagedList<Item>>;
@@ -49,9 +49,8 @@ export function List<Item extends string | { id: string }>({
   ...props
 }: ListProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
-  // Hidden rows measure 0, and FlashList would mount all of them in its attempt to fill the viewport.
   return (
-    <PauseWhenHidden>
+    <FlashListHost>
       <FlashList
         data={source.items}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
@@ -82,6 +81,6 @@ export function List<Item extends string | { id: string }>({
         keyboardDismissMode="on-drag"
         {...props}
       />
-    </PauseWhenHidden>
+    </FlashListHost>
   );
 }
