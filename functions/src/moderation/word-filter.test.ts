@@ -11,6 +11,8 @@ test.each([
   'Río Negro',
   "Le P'tit Bar",
   'Åbo',
+  'Take bus 455',
+  'A lay-by off the A55',
   '🌳🌳 Middlesex',
   '',
 ])('accepts %j', (text) => {
