@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 /** Each layer may import only the layers after it. */
 const APP_LAYERS = ['src/app', 'src/components', 'src/hooks', 'src/store', 'src/services'];
@@ -16,6 +16,11 @@ const importZones = [
   { target: ['index.tsx', 'release', 'src', 'domain', 'functions'], from: UNSHIPPED },
 ];
 
+const IMPORT_ORDER = {
+  groups: [['builtin', 'external', 'internal'], 'parent', 'sibling'],
+  alphabetize: { order: 'asc', caseInsensitive: true },
+};
+
 const ICON_ROOT = { name: 'lucide-react-native', message: 'Add the icon to components/ui/icons.ts.' };
 const FIREBASE = { group: ['firebase/*', '!@/services/firebase/*'], message: 'Only src/services imports Firebase.' };
 const QUERY_CONSTRAINTS = {
@@ -30,6 +35,7 @@ module.exports = defineConfig([
   { settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } } },
   // fast-check, dayjs and express document the use of members of their default export.
   { rules: { 'import/no-named-as-default-member': 'off' } },
+  { rules: { 'import/order': ['error', IMPORT_ORDER] } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

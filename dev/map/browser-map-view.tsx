@@ -1,5 +1,9 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
+import type { MapViewProps } from '@/services/contracts/map-view';
+import type { Camera } from '@domain/geo/camera';
+import type { LatLng } from '@domain/geo/point';
 import { useMemoizedFn } from 'ahooks';
+import type { Map as MapLibreMap } from 'maplibre-gl';
 import {
   type ComponentType,
   type CSSProperties,
@@ -10,10 +14,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import type { Map as MapLibreMap } from 'maplibre-gl';
-import type { Camera } from '@domain/geo/camera';
-import type { LatLng } from '@domain/geo/point';
-import type { MapViewProps } from '@/services/contracts/map-view';
 import { BrowserMarker } from './browser-marker';
 import { MapAttribution } from './map-attribution';
 import { MapController } from './map-controller';

@@ -1,8 +1,8 @@
+import type { MapMarker } from '@/services/contracts/map-view';
 import { noop } from 'lodash-es';
 import { type Map as MapLibreMap, Marker } from 'maplibre-gl';
 import { type CSSProperties, type ReactNode, useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
-import type { MapMarker } from '@/services/contracts/map-view';
 
 const IMAGE_STYLE: CSSProperties = { display: 'flex' };
 const BUTTON_STYLE: CSSProperties = {

@@ -1,8 +1,8 @@
-import { round } from 'lodash-es';
+import type { MapPadding } from '@/services/contracts/map-view';
 import type { Camera } from '@domain/geo/camera';
 import { projectPoint, unprojectPoint } from '@domain/geo/mercator';
 import type { LatLng } from '@domain/geo/point';
-import type { MapPadding } from '@/services/contracts/map-view';
+import { round } from 'lodash-es';
 
 /** MapLibre's view: `center` is the center of the whole container, and `zoom` counts 512 px tiles. */
 export interface MapLibreCamera {

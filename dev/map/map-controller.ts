@@ -1,7 +1,7 @@
-import { Map as MapLibreMap, type StyleSpecification } from 'maplibre-gl';
+import type { MapPadding } from '@/services/contracts/map-view';
 import { type Camera, ZOOM_LEVELS } from '@domain/geo/camera';
 import { type LatLng, pickLatLng } from '@domain/geo/point';
-import type { MapPadding } from '@/services/contracts/map-view';
+import { Map as MapLibreMap, type StyleSpecification } from 'maplibre-gl';
 import { fromMapLibreCamera, toMapLibreCamera, ZOOM_OFFSET } from './camera-conversion';
 import { EMPTY_STYLE } from './map-style';
 

@@ -1,7 +1,7 @@
+import type { MapViewProps } from '@/services/contracts/map-view';
+import { type LatLng, wrapLongitude } from '@domain/geo/point';
 import type { Feature } from 'geojson';
 import type { StyleSpecification } from 'maplibre-gl';
-import { type LatLng, wrapLongitude } from '@domain/geo/point';
-import type { MapViewProps } from '@/services/contracts/map-view';
 import { BASE_SOURCE_ID, createBaseLayers } from './base-layers';
 import type { MapPalette } from './map-palettes';
 import { MAX_TILE_ZOOM } from './tile-schema';

@@ -1,10 +1,10 @@
-import seedrandom from 'seedrandom';
 import { COLLECTIONS, getDefaultCollectionId, joinIds } from '@domain/documents';
 import { encodeGeohash } from '@domain/geo/point';
 import { DAY_MS } from '@domain/limits';
 import { placeContentSchema } from '@domain/schemas/place';
 import { DEFAULT_COLLECTION_NAME } from '@domain/schemas/saved';
 import { foldText } from '@domain/text/fold';
+import seedrandom from 'seedrandom';
 import type { SamplePlace } from './places/sample-place';
 import { SAMPLE_ACCOUNTS, type SampleAccount } from './sample-accounts';
 import {

@@ -1,6 +1,6 @@
+import type { PlaceImage } from '@domain/schemas/place';
 import { copyFile, mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import type { PlaceImage } from '@domain/schemas/place';
 import type { SamplePlace } from './places/sample-place';
 import { createPosterSvg, POSTER_SIZE } from './posters/poster-svg';
 import { renderPoster } from './posters/render-poster';

@@ -1,7 +1,7 @@
-import { countBy } from 'lodash-es';
 import { containsPoint } from '@domain/geo/bounds';
 import { idSchema } from '@domain/schemas/fields';
 import { MOODS, placeContentSchema } from '@domain/schemas/place';
+import { countBy } from 'lodash-es';
 import { SAMPLE_PLACES } from './sample-places';
 
 const STREET_DATA_BOUNDS = { west: -56.33, south: -34.95, east: -55.99, north: -34.82 };

@@ -1,6 +1,6 @@
+import { groupBy, takeWhile } from 'lodash-es';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { groupBy, takeWhile } from 'lodash-es';
 import { getDistanceMeters, type LatLng } from '../../domain/geo/point';
 import { foldText } from '../../domain/text/fold';
 

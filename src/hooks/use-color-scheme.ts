@@ -1,8 +1,8 @@
 import { usePreferences } from '@/store/use-preferences';
 import { type ColorName, THEME_COLORS } from '@/tamagui.config';
+import { useThemeName } from '@tamagui/core';
 import { useEffect } from 'react';
 import { Appearance, useColorScheme as useSystemColorScheme } from 'react-native';
-import { useThemeName } from '@tamagui/core';
 
 export type ColorScheme = 'light' | 'dark';
 

@@ -1,11 +1,11 @@
-import { useLastCamera } from './use-last-camera';
-import { type MapViewport, useMapViewport } from './use-map-viewport';
-import { useScope } from './use-scope';
 import { usePreferences } from '@/store/use-preferences';
 import type { Camera } from '@domain/geo/camera';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useLastCamera } from './use-last-camera';
+import { type MapViewport, useMapViewport } from './use-map-viewport';
+import { useScope } from './use-scope';
 
 function rememberCamera(lastCamera: Camera): void {
   usePreferences.setState({ lastCamera });

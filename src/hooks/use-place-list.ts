@@ -1,10 +1,10 @@
 import { isPlaceOperation } from '@/services/outbox/operation';
 import type { Place } from '@domain/schemas/place';
+import { useEffect, useEffectEvent } from 'react';
 import { type PagedList, type PagedQueryOptions, usePagedQuery } from './use-paged-query';
 import { useRecords } from './use-records';
 import { useBlockedIds } from './use-relations';
 import { useScope } from './use-scope';
-import { useEffect, useEffectEvent } from 'react';
 
 /** A paged list of places, without those of blocked users and with the account's own edits and deletions applied. */
 export function usePlaceList(options: Omit<PagedQueryOptions<Place>, 'isVisible'>): PagedList<Place> {

@@ -1,8 +1,8 @@
-import { SAMPLE_LOCAL } from './support/sample-data';
 import { fillPlaceForm, getButton, getOfflineBanner, getPin, getPlaceRows, getText, openTab } from './support/actions';
 import { expectDocument, readDocuments, waitForDocument } from './support/database';
 import { countStoredRecords, restartWithoutBackend, restoreBackend, setFlightMode } from './support/device';
 import { expect, test } from './support/fixtures';
+import { SAMPLE_LOCAL } from './support/sample-data';
 
 test('acceptance 7: offline, Saved shows its list and map from the cache, with the banner', async ({ openApp }) => {
   const page = await openApp('/saved', { user: SAMPLE_LOCAL });

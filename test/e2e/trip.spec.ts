@@ -1,7 +1,6 @@
 import { gpx } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
 import { readFile } from 'node:fs/promises';
-import { OLD_TOWN } from './support/sample-data';
 import {
   chooseAction,
   getButton,
@@ -16,6 +15,7 @@ import {
 } from './support/actions';
 import { restartWithoutBackend } from './support/device';
 import { expect, test } from './support/fixtures';
+import { OLD_TOWN } from './support/sample-data';
 
 test('with Montevideo downloaded and no backend, a traveller searches, opens a place and plans a walk', async ({
   openApp,

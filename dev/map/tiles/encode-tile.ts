@@ -1,7 +1,7 @@
+import type { Tile } from '@domain/geo/tiles';
 import geojsonvt from 'geojson-vt';
 import { groupBy, mapValues, memoize } from 'lodash-es';
 import { fromGeojsonVt } from 'vt-pbf';
-import type { Tile } from '@domain/geo/tiles';
 import { MAX_TILE_ZOOM } from '../tile-schema';
 import { MONTEVIDEO_SOURCES } from './montevideo-sources';
 import type { TileSource } from './tile-source';

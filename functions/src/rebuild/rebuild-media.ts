@@ -2,6 +2,7 @@ import { feedbackSchema } from '@domain/schemas/feedback';
 import { photoSchema } from '@domain/schemas/place';
 import { compact } from 'lodash-es';
 import { getPath } from '../lib/collections';
+import { findFirstUsers } from '../media/first-users';
 import {
   claimUrl,
   createMediaRecord,
@@ -11,7 +12,6 @@ import {
   type MediaSubject,
 } from '../media/media-record';
 import { createFeedbackMediaSubject, createPlaceMediaSubject, createUserMediaSubject } from '../media/media-subjects';
-import { findFirstUsers } from '../media/first-users';
 import { groupToMap } from './group-to-map';
 import type { RebuildState } from './rebuild-state';
 import { loadCollection, parseDocuments, type StoredDocuments } from './stored-documents';

@@ -1,8 +1,8 @@
 import { useScope } from '@/hooks/use-scope';
 import { signInWithCode } from '@/services/firebase/auth';
 import { useSignInRequest } from '@/store/use-sign-in-request';
-import { type ReactNode, useState } from 'react';
 import { YStack } from '@tamagui/stacks';
+import { type ReactNode, useState } from 'react';
 import { Button } from '../ui/button';
 import { Intro } from '../ui/intro';
 import { SegmentedControl } from '../ui/segmented-control';

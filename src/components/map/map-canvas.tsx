@@ -5,8 +5,8 @@ import type { MapMarker, MapPadding } from '@/services/contracts/map-view';
 import { usePosition } from '@/store/use-position';
 import { usePreferences } from '@/store/use-preferences';
 import type { LatLng } from '@domain/geo/point';
-import type { ReactNode } from 'react';
 import { View } from '@tamagui/core';
+import type { ReactNode } from 'react';
 import { PositionMarker } from './marker-views';
 
 interface MapCanvasProps {

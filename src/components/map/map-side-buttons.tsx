@@ -8,9 +8,9 @@ import { containsPoint } from '@domain/geo/bounds';
 import { ZOOM_LEVELS } from '@domain/geo/camera';
 import { pickLatLng } from '@domain/geo/point';
 import type { MapItem } from '@domain/map/map-items';
+import { YStack } from '@tamagui/stacks';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { YStack } from '@tamagui/stacks';
 import { IconButton } from '../ui/icon-button';
 import { LayerButton } from './layer-button';
 

@@ -1,8 +1,8 @@
 import { formatNumber } from '@/lib/format';
 import { RADIUS, THEME_COLORS } from '@/tamagui.config';
 import type { Pin } from '@domain/map/pin';
-import type { ReactNode } from 'react';
 import { styled, View } from '@tamagui/core';
+import type { ReactNode } from 'react';
 import { CATEGORY_ICONS } from '../place/category-label';
 import { PlacePhoto } from '../place/place-photo';
 import { Icon } from '../ui/icon';

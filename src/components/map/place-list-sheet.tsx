@@ -1,6 +1,6 @@
+import { XStack } from '@tamagui/stacks';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { XStack } from '@tamagui/stacks';
 import { IconButton } from '../ui/icon-button';
 import { Sheet } from '../ui/sheet';
 import { Heading, Text } from '../ui/text';

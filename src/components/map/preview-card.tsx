@@ -1,9 +1,9 @@
 import { usePlace } from '@/hooks/use-place';
 import { describeFailure } from '@/lib/failure-messages';
 import { SHADOW, SIZE } from '@/tamagui.config';
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View } from '@tamagui/core';
 import { PlaceCard } from '../place/place-card';
 import { Button } from '../ui/button';
 import { Notice } from '../ui/notice';

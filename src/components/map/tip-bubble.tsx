@@ -1,8 +1,8 @@
 import { advanceTip, dismissTip, useTipState } from '@/store/use-tip-state';
 import { SHADOW } from '@/tamagui.config';
+import { XStack } from '@tamagui/stacks';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { XStack } from '@tamagui/stacks';
 import { Icon } from '../ui/icon';
 import { IconButton } from '../ui/icon-button';
 import type { IconName } from '../ui/icons';

@@ -1,7 +1,7 @@
 import { useModerationCases } from '@/hooks/use-moderation';
 import { useOwnUser } from '@/hooks/use-scope';
-import { type ReactNode, useState } from 'react';
 import { View } from '@tamagui/core';
+import { type ReactNode, useState } from 'react';
 import { UnavailableScreen } from '../root/not-found-screen';
 import { EmptyState } from '../ui/empty-state';
 import { List } from '../ui/list';

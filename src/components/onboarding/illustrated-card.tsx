@@ -1,9 +1,9 @@
 import { SIZE } from '@/tamagui.config';
+import { View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import { clamp } from 'lodash-es';
 import type { ComponentType, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { View } from '@tamagui/core';
-import { YStack } from '@tamagui/stacks';
 import { Intro } from '../ui/intro';
 
 interface IllustratedCardProps {

@@ -1,9 +1,9 @@
 import { SIZE, SPACE } from '@/tamagui.config';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { View } from '@tamagui/core';
-import { XStack } from '@tamagui/stacks';
 import { Button } from '../ui/button';
 import { Screen } from '../ui/screen';
 import { BottomBar } from '../ui/scroll-content';

@@ -1,11 +1,11 @@
 import { useScope } from '@/hooks/use-scope';
-import type { DraftValues } from '@domain/schemas/draft';
-import { truncate } from 'lodash-es';
 import { TEXT_LIMITS } from '@domain/limits';
-import type { ReactNode } from 'react';
+import type { DraftValues } from '@domain/schemas/draft';
 import { XStack, YStack } from '@tamagui/stacks';
-import { openPlaceEditor } from '../place-form/open-place-editor';
+import { truncate } from 'lodash-es';
+import type { ReactNode } from 'react';
 import { PlacePhoto } from '../place/place-photo';
+import { openPlaceEditor } from '../place-form/open-place-editor';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { showMenu } from '../ui/menu';

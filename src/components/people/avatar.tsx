@@ -1,8 +1,8 @@
 import { formatInitials } from '@/lib/format';
 import { AVATAR_SIZE } from '@/tamagui.config';
 import type { UserSummary } from '@domain/schemas/user';
-import type { ReactNode } from 'react';
 import { View } from '@tamagui/core';
+import type { ReactNode } from 'react';
 import { ImageLayer } from '../ui/image-layer';
 import { Text } from '../ui/text';
 

@@ -1,9 +1,9 @@
 import { formatCount, formatNumber } from '@/lib/format';
 import { REPUTATION_POINTS } from '@domain/reputation';
 import type { User } from '@domain/schemas/user';
+import { XStack, YStack } from '@tamagui/stacks';
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { XStack, YStack } from '@tamagui/stacks';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Pressable } from '../ui/pressable';

@@ -1,9 +1,9 @@
 import { CATEGORY_LABELS } from '@/lib/labels';
 import { CATEGORIES, MOODS } from '@domain/schemas/place';
+import { XStack } from '@tamagui/stacks';
 import { capitalize, xor } from 'lodash-es';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { XStack } from '@tamagui/stacks';
 import { CATEGORY_ICONS } from '../place/category-label';
 import { Chip } from '../ui/chip';
 import { Field } from '../ui/field';

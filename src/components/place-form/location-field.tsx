@@ -1,8 +1,8 @@
 import { formatCoordinates, formatTown } from '@/lib/format';
+import { XStack } from '@tamagui/stacks';
 import { upperFirst } from 'lodash-es';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { XStack } from '@tamagui/stacks';
 import { useLocate } from '../map/use-locate';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';

@@ -1,7 +1,7 @@
 import { CATEGORY_LABELS } from '@/lib/labels';
 import type { Category } from '@domain/schemas/place';
-import type { ReactNode } from 'react';
 import { XStack } from '@tamagui/stacks';
+import type { ReactNode } from 'react';
 import { Icon } from '../ui/icon';
 import type { IconName } from '../ui/icons';
 import { Text } from '../ui/text';

@@ -1,6 +1,6 @@
 import type { Place } from '@domain/schemas/place';
-import type { ReactNode } from 'react';
 import { YStack } from '@tamagui/stacks';
+import type { ReactNode } from 'react';
 import { Card } from '../ui/card';
 import { Pressable } from '../ui/pressable';
 import { Text } from '../ui/text';

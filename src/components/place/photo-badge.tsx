@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { View, type ViewProps } from '@tamagui/core';
+import type { ReactNode } from 'react';
 import { Text } from '../ui/text';
 
 /** A short label over a photo. */

@@ -1,11 +1,11 @@
 import { usePlacePhotos } from '@/hooks/use-place';
 import { SIZE } from '@/tamagui.config';
 import type { Place } from '@domain/schemas/place';
+import { View } from '@tamagui/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { View } from '@tamagui/core';
 import { Pressable } from '../ui/pressable';
 import { PhotoBadge } from './photo-badge';
 import { PlacePhoto } from './place-photo';

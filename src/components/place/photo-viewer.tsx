@@ -2,6 +2,8 @@ import { usePlacePhotos } from '@/hooks/use-place';
 import { goBack } from '@/lib/navigation';
 import { SPACE } from '@/tamagui.config';
 import type { Place, PlaceImage } from '@domain/schemas/place';
+import { View } from '@tamagui/core';
+import { XStack } from '@tamagui/stacks';
 import { useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { clamp, toInteger } from 'lodash-es';
@@ -9,11 +11,9 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
-import { View } from '@tamagui/core';
-import { XStack } from '@tamagui/stacks';
 import { IconButton } from '../ui/icon-button';
-import { PhotoBadge } from './photo-badge';
 import { ImageLayer } from '../ui/image-layer';
+import { PhotoBadge } from './photo-badge';
 
 interface PhotoGalleryProps {
   photos: PlaceImage[];

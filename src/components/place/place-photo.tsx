@@ -1,6 +1,6 @@
 import type { Category } from '@domain/schemas/place';
-import type { ReactNode } from 'react';
 import { View, type ViewProps } from '@tamagui/core';
+import type { ReactNode } from 'react';
 import { Icon } from '../ui/icon';
 import { ImageLayer } from '../ui/image-layer';
 import { CATEGORY_ICONS } from './category-label';

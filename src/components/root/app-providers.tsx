@@ -3,9 +3,9 @@ import { AccountScopeContext } from '@/hooks/use-scope';
 import { watchReconnects } from '@/store/core/connectivity';
 import type { Session } from '@/store/session';
 import { tamaguiConfig } from '@/tamagui.config';
+import { TamaguiProvider, Theme } from '@tamagui/core';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
-import { TamaguiProvider, Theme } from '@tamagui/core';
 import { useStore } from 'zustand';
 
 /** The Firestore SDK retries on its own, and offline answers come from the account's caches. */

@@ -1,7 +1,7 @@
 import { openTab } from '@/lib/navigation';
+import { YStack } from '@tamagui/stacks';
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
-import { YStack } from '@tamagui/stacks';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 

@@ -1,6 +1,6 @@
 import type { CachedDocument } from '@/hooks/use-cached-document';
-import type { ReactNode } from 'react';
 import { View } from '@tamagui/core';
+import type { ReactNode } from 'react';
 import { ErrorState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
 import { SkeletonCard } from '../ui/skeleton';

@@ -1,3 +1,4 @@
+import { useCollections } from '@/hooks/use-saved';
 import { useSubmit } from '@/hooks/use-submit';
 import { TEXT_LIMITS } from '@domain/limits';
 import { collectionNameSchema } from '@domain/schemas/saved';
@@ -5,7 +6,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useCollections } from '@/hooks/use-saved';
 import { SubmitButton } from '../ui/submit-button';
 import { TextField } from '../ui/text-field';
 

@@ -1,10 +1,10 @@
 import { useAllSaves, useCollections } from '@/hooks/use-saved';
 import { useOwnUser } from '@/hooks/use-scope';
 import { useTabBarInset } from '@/hooks/use-tab-bar-inset';
+import { View } from '@tamagui/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { orderBy, uniq } from 'lodash-es';
 import type { ReactNode } from 'react';
-import { View } from '@tamagui/core';
 import { z } from 'zod';
 import { SignInPrompt } from '../auth/account-gate';
 import { OfflineAreaList } from '../offline-areas/offline-area-list';

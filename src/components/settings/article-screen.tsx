@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { YStack } from '@tamagui/stacks';
+import type { ReactNode } from 'react';
 import { Screen } from '../ui/screen';
 import { ScrollContent } from '../ui/scroll-content';
 import { Heading, Text } from '../ui/text';

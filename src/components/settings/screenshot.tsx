@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { View } from '@tamagui/core';
+import type { ReactNode } from 'react';
 import { ImageLayer } from '../ui/image-layer';
 
 export function Screenshot({ source }: { source: string }): ReactNode {

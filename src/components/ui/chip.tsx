@@ -1,6 +1,6 @@
 import type { ColorName } from '@/tamagui.config';
-import type { ReactNode } from 'react';
 import { View } from '@tamagui/core';
+import type { ReactNode } from 'react';
 import { Frost } from './frost';
 import { Icon } from './icon';
 import type { IconName } from './icons';

@@ -1,8 +1,8 @@
 import { describeFailure } from '@/lib/failure-messages';
 import { hasFailureCode } from '@/services/failure';
-import type { ReactNode } from 'react';
 import { View } from '@tamagui/core';
 import { YStack } from '@tamagui/stacks';
+import type { ReactNode } from 'react';
 import { Button } from './button';
 import { Icon } from './icon';
 import type { IconName } from './icons';

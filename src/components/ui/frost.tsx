@@ -1,9 +1,9 @@
 import { useColorScheme } from '@/hooks/use-color-scheme';
 import { SHADOW } from '@/tamagui.config';
+import { View, type ViewProps } from '@tamagui/core';
 import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { View, type ViewProps } from '@tamagui/core';
 
 const BLUR_INTENSITY = 50;
 

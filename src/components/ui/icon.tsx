@@ -1,7 +1,7 @@
 import { useColors } from '@/hooks/use-color-scheme';
 import { type ColorName, ICON_SIZE } from '@/tamagui.config';
-import type { ReactNode } from 'react';
 import { View } from '@tamagui/core';
+import type { ReactNode } from 'react';
 import { type IconName, ICONS } from './icons';
 
 interface IconProps {

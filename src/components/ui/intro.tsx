@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { YStack } from '@tamagui/stacks';
+import type { ReactNode } from 'react';
 import { Heading, Text } from './text';
 
 /** The large heading and one sentence that open a step of onboarding or sign-in. */

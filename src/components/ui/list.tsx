@@ -3,13 +3,13 @@ import { describeFailure } from '@/lib/failure-messages';
 import { hasFailureCode } from '@/services/failure';
 import { SPACE } from '@/tamagui.config';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { View } from '@tamagui/core';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from '@tamagui/core';
 import { Button } from './button';
 import { ErrorState } from './empty-state';
-import { Notice } from './notice';
 import { FlashListHost } from './flash-list-host';
+import { Notice } from './notice';
 import { SkeletonRows } from './skeleton';
 
 type ListSource<Item> = Pick<PagedList<Item>, 'items'> & Partial<PagedList<Item>>;

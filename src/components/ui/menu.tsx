@@ -1,6 +1,6 @@
+import { YStack } from '@tamagui/stacks';
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
-import { YStack } from '@tamagui/stacks';
 import { create } from 'zustand';
 import { Button } from './button';
 import { Row, RowGroup, type RowProps } from './row';

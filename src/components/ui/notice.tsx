@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { XStack, YStack } from '@tamagui/stacks';
+import type { ReactNode } from 'react';
 import { Icon } from './icon';
 import { Text } from './text';
 

@@ -1,10 +1,10 @@
+import { usePropsAndStyle, type ViewProps } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import {
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
   type ViewStyle,
 } from 'react-native';
-import { usePropsAndStyle, type ViewProps } from '@tamagui/core';
 
 export type PressableProps = Omit<ViewProps, keyof NativePressableProps> &
   Omit<NativePressableProps, 'style' | 'children'> & { children?: ReactNode };

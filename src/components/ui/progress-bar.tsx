@@ -1,6 +1,6 @@
 import { SPACE } from '@/tamagui.config';
-import type { ReactNode } from 'react';
 import { View } from '@tamagui/core';
+import type { ReactNode } from 'react';
 
 export function ProgressBar({ label, value, max }: { label: string; value: number; max: number }): ReactNode {
   const percent = max > 0 ? Math.min(100, Math.round((100 * value) / max)) : 0;

@@ -1,8 +1,8 @@
 import { SPACE } from '@/tamagui.config';
+import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from '@tamagui/core';
 import { Card } from './card';
 import { IconButton } from './icon-button';
 import { Text } from './text';

@@ -1,7 +1,7 @@
-import { Children, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from './card';
 import { Icon } from './icon';
 import type { IconName } from './icons';

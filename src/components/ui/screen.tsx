@@ -1,8 +1,8 @@
 import { goBack } from '@/lib/navigation';
-import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from '@tamagui/core';
 import { XStack } from '@tamagui/stacks';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './card';
 import { IconButton } from './icon-button';
 import { OfflineBanner } from './offline-banner';

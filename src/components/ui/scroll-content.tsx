@@ -1,9 +1,9 @@
 import { SPACE } from '@/tamagui.config';
+import { View, type ViewProps } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 import type { ReactNode } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View, type ViewProps } from '@tamagui/core';
-import { YStack } from '@tamagui/stacks';
 import { Column } from './card';
 
 /** Keeps a field's message visible between the field and the keyboard. */

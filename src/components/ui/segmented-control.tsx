@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { XStack } from '@tamagui/stacks';
+import type { ReactNode } from 'react';
 import { Pressable } from './pressable';
 import { Text } from './text';
 

@@ -1,7 +1,7 @@
-import { range } from 'lodash-es';
-import type { ReactNode } from 'react';
 import { styled, View } from '@tamagui/core';
 import { YStack } from '@tamagui/stacks';
+import { range } from 'lodash-es';
+import type { ReactNode } from 'react';
 import { Card } from './card';
 
 const LINE_HEIGHT = 12;

@@ -1,8 +1,8 @@
 import { useColors, useColorScheme } from '@/hooks/use-color-scheme';
 import { SIZE } from '@/tamagui.config';
+import { getFontSize } from '@tamagui/font-size';
 import type { ReactNode, Ref } from 'react';
 import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
-import { getFontSize } from '@tamagui/font-size';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;

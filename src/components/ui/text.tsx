@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { type GetProps, styled, Text as TamaguiText } from '@tamagui/core';
+import type { ReactNode } from 'react';
 
 export const Text = styled(TamaguiText, {
   fontFamily: '$body',

@@ -7,10 +7,10 @@ import { fitCamera, ZOOM_LEVELS } from '@domain/geo/camera';
 import { pickLatLng } from '@domain/geo/point';
 import type { Place } from '@domain/schemas/place';
 import type { Walk } from '@domain/schemas/saved';
+import { View } from '@tamagui/core';
 import { compact } from 'lodash-es';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { View } from '@tamagui/core';
 import { MapCanvas } from '../map/map-canvas';
 import { StopMarker } from '../map/marker-views';
 

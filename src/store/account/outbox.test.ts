@@ -1,5 +1,5 @@
-import { SEND_DELAY_MS } from '@/store/account/outbox';
 import type { Operation } from '@/services/outbox/operation';
+import { SEND_DELAY_MS } from '@/store/account/outbox';
 import { submitNewPlace } from '../../../test/support/place-drafts';
 import { SimulatedPhone } from '../../../test/support/simulation/simulated-phone';
 import { createCollection, savePlace, unsavePlace } from '../actions/saved';

@@ -1,6 +1,6 @@
-import { SEND_DELAY_MS } from '@/store/account/outbox';
 import type { Services } from '@/services/contracts/services';
 import { type AccountScope, createAccountScope } from '@/store/account/account-scope';
+import { SEND_DELAY_MS } from '@/store/account/outbox';
 import { createConnectivity } from '@/store/core/connectivity';
 import type { MediaStore } from '@domain/media-store';
 import { memoize } from 'lodash-es';

@@ -1,7 +1,7 @@
-import { drawSeascape, drawSky, drawSkyline } from './landscape';
-import { drawSailboat } from './objects';
 import type { SceneContext } from '../scene-context';
 import { drawLine, drawPath, drawRect, getArchPath, moveShape, type Shape } from '../shapes';
+import { drawSeascape, drawSky, drawSkyline } from './landscape';
+import { drawSailboat } from './objects';
 
 /** The sea or rooftops, as seen from an upper floor. */
 export function drawView(context: SceneContext): Shape {
