@@ -80,7 +80,7 @@ export function MapScreen(): ReactNode {
           <OfflineBanner />
           <View flex={1} mx="$md" pr={SIZE.touch + SPACE.md} pointerEvents="box-none">
             <TipBubble isHidden={selectedId !== null || list !== null} />
-            <MapSideButtons viewport={viewport} items={content.items} />
+            <MapSideButtons viewport={viewport} items={content.items} hasSelection={selectedId !== null} />
           </View>
         </Column>
       </View>

@@ -14,8 +14,14 @@ import type { ReactNode } from 'react';
 import { IconButton } from '../ui/icon-button';
 import { LayerButton } from './layer-button';
 
+interface MapSideButtonsProps {
+  viewport: MapViewport;
+  items: MapItem[];
+  hasSelection: boolean;
+}
+
 /** A column at the right edge of its parent. It wraps to the left when a card or a sheet leaves it too little height. */
-export function MapSideButtons({ viewport, items }: { viewport: MapViewport; items: MapItem[] }): ReactNode {
+export function MapSideButtons({ viewport, items, hasSelection }: MapSideButtonsProps): ReactNode {
   const scope = useScope();
   const runAccountAction = useAccountAction();
   const surprise = useMutation({
@@ -48,12 +54,14 @@ export function MapSideButtons({ viewport, items }: { viewport: MapViewport; ite
         disabled={surprise.isPending}
         onPress={() => surprise.mutate()}
       />
-      <IconButton
-        isFloating
-        icon="download"
-        label="Keep this area offline"
-        onPress={() => runAccountAction({ kind: 'navigate', path: getKeepOfflinePath(viewport.camera) })}
-      />
+      {!hasSelection && (
+        <IconButton
+          isFloating
+          icon="download"
+          label="Keep this area offline"
+          onPress={() => runAccountAction({ kind: 'navigate', path: getKeepOfflinePath(viewport.camera) })}
+        />
+      )}
     </YStack>
   );
 }
