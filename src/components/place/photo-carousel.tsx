@@ -12,10 +12,14 @@ import { PlacePhoto } from './place-photo';
 
 const HEIGHT_FRACTION = 0.42;
 
+export function useCarouselHeight(): number {
+  return useWindowDimensions().height * HEIGHT_FRACTION;
+}
+
 export function PhotoCarousel({ place }: { place: Place }): ReactNode {
   const { photos } = usePlacePhotos(place);
-  const window = useWindowDimensions();
-  const width = Math.min(window.width, SIZE.content);
+  const width = Math.min(useWindowDimensions().width, SIZE.content);
+  const height = useCarouselHeight();
   const [currentIndex, setCurrentIndex] = useState(0);
   return (
     <View>
@@ -37,7 +41,7 @@ export function PhotoCarousel({ place }: { place: Place }): ReactNode {
               fullSource={index <= currentIndex + 1 ? photo.url : undefined}
               category={place.category}
               width={width}
-              height={window.height * HEIGHT_FRACTION}
+              height={height}
             />
           </Pressable>
         ))}

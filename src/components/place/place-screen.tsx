@@ -3,31 +3,26 @@ import { useRecord } from '@/hooks/use-records';
 import { useSaveToggle } from '@/hooks/use-saved';
 import { useScope } from '@/hooks/use-scope';
 import { formatBearing, formatCount, formatTown, joinDetails } from '@/lib/format';
-import { goBack } from '@/lib/navigation';
-import { createPlaceMessage } from '@/lib/share-messages';
 import { showFailure } from '@/lib/toast';
 import { openDirections } from '@/services/device/hand-off';
 import { usePosition } from '@/store/use-position';
-import { SPACE } from '@/tamagui.config';
 import { getBearingDegrees } from '@domain/geo/point';
 import type { Place } from '@domain/schemas/place';
 import { View } from '@tamagui/core';
 import { XStack, YStack } from '@tamagui/stacks';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PersonRow, PersonRowById } from '../people/person-row';
 import { Button } from '../ui/button';
 import { Column } from '../ui/card';
-import { IconButton } from '../ui/icon-button';
 import { Notice } from '../ui/notice';
 import { OfflineBanner } from '../ui/offline-banner';
 import { BottomBar } from '../ui/scroll-content';
 import { Heading, Text } from '../ui/text';
 import { CategoryLabel } from './category-label';
 import { LocationSection } from './location-section';
-import { PhotoCarousel } from './photo-carousel';
-import { PlaceMenuButton } from './place-menu-button';
+import { PhotoCarousel, useCarouselHeight } from './photo-carousel';
+import { PlaceHeader, usePlaceHeaderHeight } from './place-header';
 import { VisitSection } from './visit-section';
 
 function PlaceSummary({ place }: { place: Place }): ReactNode {
@@ -75,15 +70,17 @@ function PlaceActions({ place }: { place: Place }): ReactNode {
 }
 
 export function PlaceScreen({ place }: { place: Place }): ReactNode {
-  const { services, ownPlaceChanges } = useScope();
-  const insets = useSafeAreaInsets();
+  const { ownPlaceChanges } = useScope();
   const isUnsent = useRecord(ownPlaceChanges, place.id)?.isSent === false;
-  const sharePlace = (): Promise<void> =>
-    services.systemUi.shareText(createPlaceMessage(place, services.settings.linkOrigin)).catch(showFailure);
+  const photoEndOffset = useCarouselHeight() - usePlaceHeaderHeight();
+  const [isPhotoScrolledOut, setIsPhotoScrolledOut] = useState(false);
 
   return (
     <View flex={1} bg="$background">
-      <ScrollView>
+      <ScrollView
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsPhotoScrolledOut(nativeEvent.contentOffset.y > photoEndOffset)}
+      >
         <Column>
           <PhotoCarousel place={place} />
           <YStack p="$lg" gap="$md">
@@ -103,12 +100,7 @@ export function PlaceScreen({ place }: { place: Place }): ReactNode {
           </YStack>
         </Column>
       </ScrollView>
-      <View position="absolute" t={0} l={0} r={0} height={insets.top} bg="$frost" />
-      <XStack position="absolute" t={insets.top + SPACE.md} l="$md" r="$md" gap="$sm" pointerEvents="box-none">
-        <IconButton isFloating icon="chevron-left" label="Back" mr="auto" onPress={goBack} />
-        <IconButton isFloating icon="share" label="Share" onPress={sharePlace} />
-        <PlaceMenuButton place={place} />
-      </XStack>
+      <PlaceHeader place={place} isOpaque={isPhotoScrolledOut} />
       <Column>
         <OfflineBanner />
       </Column>
