@@ -23,7 +23,7 @@ function FeedCard({ entry }: { entry: FeedEntry }): ReactNode {
   const { value: place, error, retry } = usePlace(entry.id);
   if (place === null) return null;
   if (place) {
-    const header = place.owner && <PersonLink user={place.owner} caption={formatTimeAgo(entry.publishedAt)} />;
+    const header = place.owner && <PersonLink user={place.owner} details={[formatTimeAgo(entry.publishedAt)]} />;
     return <PlaceCard place={place} header={header} />;
   }
   if (!error) return <SkeletonCard />;

@@ -1,10 +1,11 @@
 import type { Freshness } from '@/hooks/use-cached-document';
 import { useUser } from '@/hooks/use-user';
-import { formatNumber, joinDetails } from '@/lib/format';
+import { formatNumber } from '@/lib/format';
 import { openProfile } from '@/lib/navigation';
 import type { UserSummary } from '@domain/schemas/user';
 import { View } from '@tamagui/core';
-import { YStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
+import { compact } from 'lodash-es';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Card } from '../ui/card';
@@ -17,8 +18,8 @@ import { FollowButton } from './follow-button';
 /** With less room than this beside it, a row's button moves to its own line. */
 const MIN_LINK_WIDTH = 175;
 
-/** The avatar and name of `user` over one line of `caption`. It opens their profile. */
-export function PersonLink({ user, caption }: { user: UserSummary; caption: string }): ReactNode {
+/** The avatar and name of `user` over `details`, which wrap as wholes. It opens their profile. */
+export function PersonLink({ user, details }: { user: UserSummary; details: string[] }): ReactNode {
   return (
     <Pressable flexDirection="row" items="center" gap="$md" p="$md" onPress={() => openProfile(user.handle)}>
       <Avatar user={user} />
@@ -26,7 +27,13 @@ export function PersonLink({ user, caption }: { user: UserSummary; caption: stri
         <Text variant="cardTitle" numberOfLines={1}>
           {user.displayName}
         </Text>
-        <Text variant="caption">{caption}</Text>
+        <XStack flexWrap="wrap" columnGap="$sm">
+          {details.map((detail) => (
+            <Text key={detail} variant="caption" maxW="100%" numberOfLines={1}>
+              {detail}
+            </Text>
+          ))}
+        </XStack>
       </YStack>
     </Pressable>
   );
@@ -34,11 +41,11 @@ export function PersonLink({ user, caption }: { user: UserSummary; caption: stri
 
 export function PersonRow({ user }: { user: UserSummary & { id: string; reputation?: number } }): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const reputation = user.reputation !== undefined && `${formatNumber(user.reputation)}\u00A0reputation`;
+  const reputation = user.reputation !== undefined && `${formatNumber(user.reputation)} reputation`;
   return (
     <Card flexDirection="row" flexWrap="wrap" items="center" justify="flex-end">
       <View grow={1} shrink={1} flexBasis={MIN_LINK_WIDTH * fontScale}>
-        <PersonLink user={user} caption={joinDetails([`@${user.handle}`, reputation])} />
+        <PersonLink user={user} details={compact([`@${user.handle}`, reputation])} />
       </View>
       <View pr="$md" py="$sm">
         <FollowButton user={user} />
