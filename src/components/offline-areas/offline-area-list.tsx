@@ -6,7 +6,7 @@ import { formatCount, formatNumber, formatTimeAgo } from '@/lib/format';
 import { openTab } from '@/lib/navigation';
 import type { AreaDownload, OfflineArea } from '@/store/account/offline-areas';
 import { fitCamera, ZOOM_LEVELS } from '@domain/geo/camera';
-import { YStack } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -91,6 +91,10 @@ function OfflineAreaCard({ area }: { area: OfflineArea }): ReactNode {
   );
 }
 
+function openAreaPicker(): void {
+  router.navigate('/keep-offline');
+}
+
 export function OfflineAreaList(): ReactNode {
   const areas = useRecords(useScope().offlineAreas);
   const bottomInset = useTabBarInset();
@@ -100,9 +104,12 @@ export function OfflineAreaList(): ReactNode {
       renderItem={(area) => <OfflineAreaCard area={area} />}
       header={
         areas.length > 0 && (
-          <Text variant="caption" p="$xs">
-            Pins, search and stories work offline in these areas. The streets are not included.
-          </Text>
+          <XStack items="center" gap="$sm" pl="$xs">
+            <Text variant="caption" flex={1}>
+              Pins, search and stories work offline in these areas. The streets are not included.
+            </Text>
+            <Button isCompact variant="plain" px="$xs" icon="plus" label="Add area" onPress={openAreaPicker} />
+          </XStack>
         )
       }
       empty={
@@ -110,7 +117,7 @@ export function OfflineAreaList(): ReactNode {
           icon="download"
           title="No offline areas yet"
           message="Keep a town’s places on your phone before you travel without data."
-          action={{ label: 'Choose an area', onPress: () => router.navigate('/keep-offline') }}
+          action={{ label: 'Choose an area', onPress: openAreaPicker }}
         />
       }
       bottomInset={bottomInset}
