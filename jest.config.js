@@ -65,7 +65,11 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createNodeProject('unit', ['<rootDir>/{domain,src,dev,scripts,bench,functions/src}/**/*.test.ts']),
-    createNodeProject('integration', ['<rootDir>/test/integration/**/*.test.ts']),
+    {
+      ...createNodeProject('integration', ['<rootDir>/test/integration/**/*.test.ts']),
+      resolver: '<rootDir>/test/integration/support/webchannel-resolver.js',
+      setupFilesAfterEnv: ['<rootDir>/test/integration/support/browser-globals.ts'],
+    },
     createNodeProject('rules', ['<rootDir>/test/rules/**/*.test.ts']),
     {
       ...createNodeProject('functions', ['<rootDir>/test/functions/**/*.test.ts']),
