@@ -6,7 +6,7 @@ const BUNDLE = {
   sourcePaths: ['/release/services.ts', '/src/start-app.tsx', '/node_modules/expo/src/dev/index.ts'],
 };
 
-test('a bundle of shipped code passes', () => {
+test('a bundle of shipped code within the size limit passes', () => {
   expect(listBundleProblems(BUNDLE)).toEqual([]);
 });
 
@@ -20,4 +20,8 @@ test.each(['/dev/ports.ts', '/test/support/admin.ts', '/bench/run.ts', '/src/app
 
 test('a bundle whose module paths have another form fails', () => {
   expect(listBundleProblems({ ...BUNDLE, sourcePaths: ['release/services.ts'] })).toHaveLength(1);
+});
+
+test('a bundle over the size limit fails', () => {
+  expect(listBundleProblems({ ...BUNDLE, byteCount: 8_000_001 })).toEqual([expect.stringContaining('over the limit')]);
 });
